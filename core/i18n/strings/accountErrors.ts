@@ -1,0 +1,5 @@
+const en = {};
+
+const th: typeof en = {};
+
+export const accountErrors = { en, th };

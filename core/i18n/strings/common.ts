@@ -1,0 +1,48 @@
+const en = {
+  appName: 'Faodoi',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  clear: 'Clear',
+  loading: 'Loading…',
+  copied: 'Copied',
+  copyFailed: 'Could not copy',
+  justNow: 'just now',
+  minutesAgo: '{{n}} min ago',
+  hoursAgo: '{{n}} h ago',
+  daysAgo: '{{n}} days ago',
+  crashTitle: 'Something went wrong',
+  crashBody: 'This screen stopped working. Unsent messages are still saved on this device.',
+  unsafeTitle: 'No secure connection',
+  unsafeBody:
+    'Faodoi needs a server address that starts with https://. Tell whoever gave you this app or link. To report a forest fire, call 1362.',
+  missingTitle: 'There is no such page',
+  missingBody: 'The link may be cut short or out of date.',
+  openMap: 'Open the map',
+};
+
+const th: typeof en = {
+  appName: 'เฝ้าดอย',
+  back: 'ย้อนกลับ',
+  close: 'ปิด',
+  cancel: 'ยกเลิก',
+  retry: 'ลองอีกครั้ง',
+  clear: 'ล้าง',
+  loading: 'กำลังโหลด…',
+  copied: 'คัดลอกแล้ว',
+  copyFailed: 'คัดลอกไม่สำเร็จ',
+  justNow: 'เมื่อสักครู่',
+  minutesAgo: '{{n}} นาทีที่แล้ว',
+  hoursAgo: '{{n}} ชม. ที่แล้ว',
+  daysAgo: '{{n}} วันที่แล้ว',
+  crashTitle: 'เกิดข้อผิดพลาด',
+  crashBody: 'หน้านี้หยุดทำงาน ข้อความที่ยังไม่ได้ส่งยังเก็บอยู่ในเครื่องนี้',
+  unsafeTitle: 'การเชื่อมต่อไม่ปลอดภัย',
+  unsafeBody: 'เฝ้าดอยต้องใช้ที่อยู่เซิร์ฟเวอร์ที่ขึ้นต้นด้วย https:// กรุณาแจ้งผู้ที่ให้แอปหรือลิงก์นี้แก่คุณ หากพบไฟป่า โทร 1362',
+  missingTitle: 'ไม่พบหน้านี้',
+  missingBody: 'ลิงก์อาจไม่ครบหรือเก่าเกินไป',
+  openMap: 'เปิดแผนที่',
+};
+
+export const common = { en, th };
