@@ -1,0 +1,61 @@
+// Recurring work, queued in PostgreSQL so that one process runs it however many there are.
+import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import PgBoss from 'pg-boss';
+import type { Database } from './connection';
+
+export interface RecurringJob {
+  name: string;
+  cron: string;
+  /** After this long a run counts as dead, and another may start. */
+  limitSeconds: number;
+  /** The signal fires when the server is shutting down. */
+  run(signal: AbortSignal): Promise<unknown>;
+}
+
+export interface Jobs {
+  /** The job runs once when the server starts listening, and then by its schedule. */
+  add(job: RecurringJob): Promise<void>;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger): Promise<Jobs> {
+  const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  boss.on('error', (err) => log.warn({ err }, 'the job queue had an error'));
+  const stopping = new AbortController();
+  const jobs: RecurringJob[] = [];
+
+  // Two processes that create pg-boss's tables at once can deadlock, so they take turns.
+  const inTurn = (setUp: () => Promise<unknown>): Promise<unknown> =>
+    db.transaction().execute(async (turn) => {
+      await sql`select pg_advisory_xact_lock(hashtext('faodoi.jobs'))`.execute(turn);
+      return setUp();
+    });
+
+  await inTurn(() => boss.start());
+  return {
+    async add(job) {
+      const { name, cron, limitSeconds } = job;
+      // "stately" keeps at most one run waiting and one running.
+      await inTurn(() =>
+        boss.createQueue(name, { name, policy: 'stately', retryLimit: 0, expireInSeconds: limitSeconds }),
+      );
+      await boss.schedule(name, cron);
+      jobs.push(job);
+    },
+    async start() {
+      for (const { name, run } of jobs) {
+        await boss.send(name, {});
+        await boss.work(name, async () => {
+          await run(stopping.signal).catch((err: unknown) => log.error({ err, job: name }, 'a job failed'));
+        });
+      }
+    },
+    async stop() {
+      stopping.abort();
+      await boss.stop({ close: false, timeout: 10_000 });
+    },
+  };
+}
