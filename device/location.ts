@@ -1,0 +1,65 @@
+import type { LatLon } from '@faodoi/core/coordinates/geometry';
+import { MINUTE, SECOND } from '@faodoi/core/time/units';
+import * as Location from 'expo-location';
+
+const FIX_TIMEOUT_MS = 15 * SECOND;
+const MAX_FIX_AGE_MS = 5 * MINUTE;
+
+export interface Fix extends LatLon {
+  accuracyM: number | null;
+  /** By the device's own clock. */
+  capturedAt: number;
+}
+
+export type FixResult = { outcome: 'found'; fix: Fix } | { outcome: 'denied' | 'unavailable' };
+
+function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy, capturedAt: timestamp };
+}
+
+async function ifRecent(reading: Promise<Location.LocationObject | null>): Promise<Fix | null> {
+  const location = await reading.catch(() => null);
+  return location && Date.now() - location.timestamp <= MAX_FIX_AGE_MS ? toFix(location) : null;
+}
+
+function freshReading(): Promise<Location.LocationObject | null> {
+  // expo-location has no timeout, and lets a browser answer with a cached fix of any age unless told otherwise.
+  const options = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    void Location.getCurrentPositionAsync(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** Never prompts. */
+export function isLocationAllowed(): Promise<boolean> {
+  return Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+}
+
+/** Asks for permission, then takes one high-accuracy fix, or else the last known one if that is recent. */
+export async function takeFix(): Promise<FixResult> {
+  const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
+  if (!permission?.granted) return { outcome: 'denied' };
+  const fix = (await ifRecent(freshReading())) ?? (await ifRecent(Location.getLastKnownPositionAsync()));
+  return fix ? { outcome: 'found', fix } : { outcome: 'unavailable' };
+}
+
+/** Follows the device until the returned function is called. Permission must already be given. */
+export function watchPosition(onFix: (fix: Fix) => void): () => void {
+  const watching = Location.watchPositionAsync(
+    // On a ridge there is no Wi-Fi or second mast to locate by, so anything less than GPS is kilometres out.
+    {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 30 * SECOND,
+      distanceInterval: 25,
+      mayShowUserSettingsDialog: false,
+    },
+    (location) => onFix(toFix(location)),
+  ).catch(() => null);
+  return () => void watching.then((subscription) => subscription?.remove());
+}
