@@ -1,6 +1,7 @@
 import type { LatLon } from '@faodoi/core/coordinates/geometry';
 import { MINUTE, SECOND } from '@faodoi/core/time/units';
 import * as Location from 'expo-location';
+import { watchReadings } from './locationWatch';
 
 const FIX_TIMEOUT_MS = 15 * SECOND;
 const MAX_FIX_AGE_MS = 5 * MINUTE;
@@ -44,22 +45,13 @@ export function isLocationAllowed(): Promise<boolean> {
 /** Asks for permission, then takes one high-accuracy fix, or else the last known one if that is recent. */
 export async function takeFix(): Promise<FixResult> {
   const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
-  if (!permission?.granted) return { outcome: 'denied' };
+  // A browser that is allowed but finds no position reports the status "granted" with `granted` false.
+  if (!permission?.granted && permission?.status !== 'granted') return { outcome: 'denied' };
   const fix = (await ifRecent(freshReading())) ?? (await ifRecent(Location.getLastKnownPositionAsync()));
   return fix ? { outcome: 'found', fix } : { outcome: 'unavailable' };
 }
 
 /** Follows the device until the returned function is called. Permission must already be given. */
 export function watchPosition(onFix: (fix: Fix) => void): () => void {
-  const watching = Location.watchPositionAsync(
-    // On a ridge there is no Wi-Fi or second mast to locate by, so anything less than GPS is kilometres out.
-    {
-      accuracy: Location.Accuracy.High,
-      timeInterval: 30 * SECOND,
-      distanceInterval: 25,
-      mayShowUserSettingsDialog: false,
-    },
-    (location) => onFix(toFix(location)),
-  ).catch(() => null);
-  return () => void watching.then((subscription) => subscription?.remove());
+  return watchReadings((reading) => onFix(toFix(reading)));
 }
