@@ -7,7 +7,11 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/tests/native'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/native/support/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/native/support/nativeModules.ts',
+    '<rootDir>/tests/native/support/network.ts',
+  ],
   transformIgnorePatterns: [
     untransformed.replace('(?!(', '(?!(@maplibre|@shopify|@gorhom|phosphor-react-native|'),
     ...otherPatterns,
