@@ -1,0 +1,49 @@
+// Builds the folder that runs in production, on plain Node.
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import serverManifest from '../server/package.json';
+import { exportWebApp, PROJECT_DIR } from './expo';
+
+/** With these, `npm ci` in the built folder installs the server's libraries at their locked versions. */
+const MANIFESTS = ['package.json', 'package-lock.json', '.npmrc', 'core/package.json', 'server/package.json'];
+const COMPRESSIBLE = /\.(html|m?js|css|json|geojson|ttf|pbf|ico|webmanifest)$/;
+
+/** Writes server.mjs and admin.mjs. Our own code is bundled in; the server's libraries stay outside. */
+export async function bundleServer(outputDir: string): Promise<void> {
+  await build({
+    absWorkingDir: PROJECT_DIR,
+    entryPoints: { server: 'server/main.ts', admin: 'server/admin.ts' },
+    outdir: outputDir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(serverManifest.dependencies).filter((name) => !name.startsWith('@faodoi/')),
+  });
+}
+
+/** Compressed once, as hard as possible, because the web app loads over weak links. */
+async function precompress(dir: string): Promise<void> {
+  const names = (await readdir(dir, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
+  await Promise.all(
+    names.map(async (name) => {
+      const path = join(dir, name);
+      const content = await readFile(path);
+      await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
+    }),
+  );
+}
+
+export async function buildRelease(outputDir: string): Promise<void> {
+  const webDir = join(outputDir, 'web');
+  await rm(outputDir, { recursive: true, force: true });
+  await bundleServer(outputDir);
+  await exportWebApp(webDir);
+  await precompress(webDir);
+  for (const name of MANIFESTS) await cp(join(PROJECT_DIR, name), join(outputDir, name));
+}
