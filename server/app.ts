@@ -6,6 +6,7 @@ import { chat } from './chat/plugin';
 import { database } from './db/plugin';
 import { hotspots } from './hotspots/plugin';
 import { contract } from './http/contract';
+import { drain } from './http/drain';
 import { answerError } from './http/errors';
 import { health } from './http/health';
 import { loggerOptions, requestLog, type LogStream } from './http/logging';
@@ -53,6 +54,7 @@ export async function buildServer({
 
   try {
     await app.register(requestLog);
+    await app.register(drain);
     await app.register(database);
     await app.register(protection);
     await app.register(contract);
