@@ -1,5 +1,89 @@
-const en = {};
+const en = {
+  title: 'Team',
+  crews: 'Crews',
+  search: 'Search name, unit or phone',
+  showOnMap: 'Show on map',
+  layer: 'Crews: {{n}}',
+  hideLayer: 'Hide crews from the map',
+  noPositions: 'No crew has sent a position yet',
 
-const th: typeof en = {};
+  waiting: 'Waiting for an answer',
+  unseen: 'Not seen by the crew',
+  others: 'Other crews',
+  everyone: 'All crews',
+  waitingFor: 'Waiting for {{span}}',
+  waitingNow: 'Waiting',
+  unseenFor: 'Not seen for {{span}}',
+  unseenNow: 'Not seen yet',
+  unseenAdvice: 'Nothing is pushed to their phone. Call if it is urgent',
+  minutes: '{{n}} min',
+  hours: '{{n}} h',
+  days: '{{n}} days',
+
+  position: 'Position {{age}}',
+  noPosition: 'No position yet',
+  showPosition: 'Show last position on the map',
+  fromControl: 'Control: {{text}}',
+  call: 'Call {{name}}',
+  cannotCall: 'This device cannot call. The number is {{phone}}',
+
+  emptyTitle: 'No crews yet',
+  emptyDetail: 'A crew appears here as soon as they register in the app.',
+  noMatchTitle: 'No crew matches',
+  noMatchDetail: 'Try part of a name, a unit or a phone number.',
+  notLive: 'This list may be out of date',
+  chooseTitle: 'Choose a crew',
+  chooseDetail: 'Pick a row or a pin to read and answer their messages.',
+  goneTitle: 'This conversation is not available',
+  goneDetail: 'The crew may have deleted their account.',
+  backToList: 'Back to the team',
+
+  nearestFirst: 'Nearest first, by each crew’s last reported position',
+  sendTo: 'Send to {{name}}',
+};
+
+const th: typeof en = {
+  title: 'ทีม',
+  crews: 'ชุดปฏิบัติการ',
+  search: 'ค้นหาชื่อ หน่วยงาน หรือเบอร์',
+  showOnMap: 'ดูบนแผนที่',
+  layer: 'ชุดปฏิบัติการ {{n}} ชุด',
+  hideLayer: 'ซ่อนชุดปฏิบัติการจากแผนที่',
+  noPositions: 'ยังไม่มีชุดใดส่งตำแหน่ง',
+
+  waiting: 'รอศูนย์ตอบ',
+  unseen: 'ชุดยังไม่ได้อ่าน',
+  others: 'ชุดอื่น ๆ',
+  everyone: 'ทุกชุด',
+  waitingFor: 'รอมา {{span}}',
+  waitingNow: 'รอคำตอบ',
+  unseenFor: 'ยังไม่อ่านมา {{span}}',
+  unseenNow: 'ยังไม่อ่าน',
+  unseenAdvice: 'โทรศัพท์ของชุดอาจไม่แจ้งเตือนทันที หากเร่งด่วนให้โทร',
+  minutes: '{{n}} นาที',
+  hours: '{{n}} ชม.',
+  days: '{{n}} วัน',
+
+  position: 'ตำแหน่ง {{age}}',
+  noPosition: 'ยังไม่มีตำแหน่ง',
+  showPosition: 'ดูตำแหน่งล่าสุดบนแผนที่',
+  fromControl: 'ศูนย์: {{text}}',
+  call: 'โทรหา {{name}}',
+  cannotCall: 'เครื่องนี้โทรออกไม่ได้ เบอร์คือ {{phone}}',
+
+  emptyTitle: 'ยังไม่มีชุดปฏิบัติการ',
+  emptyDetail: 'ชุดปฏิบัติการจะแสดงที่นี่ทันทีที่สมัครสมาชิกในแอป',
+  noMatchTitle: 'ไม่พบชุดปฏิบัติการ',
+  noMatchDetail: 'ลองพิมพ์บางส่วนของชื่อ หน่วยงาน หรือเบอร์โทร',
+  notLive: 'รายการนี้อาจไม่เป็นปัจจุบัน',
+  chooseTitle: 'เลือกชุดปฏิบัติการ',
+  chooseDetail: 'เลือกจากรายการหรือหมุดบนแผนที่ เพื่ออ่านและตอบข้อความ',
+  goneTitle: 'เปิดการสนทนานี้ไม่ได้',
+  goneDetail: 'ชุดปฏิบัติการนี้อาจลบบัญชีไปแล้ว',
+  backToList: 'กลับไปหน้าทีม',
+
+  nearestFirst: 'เรียงจากใกล้ที่สุด ตามตำแหน่งล่าสุดที่แต่ละชุดส่งมา',
+  sendTo: 'ส่งให้ {{name}}',
+};
 
 export const team = { en, th };
