@@ -1,11 +1,11 @@
-import type { Role } from '@faodoi/core/contract/accounts';
 import fp from 'fastify-plugin';
+import { guard } from './guard';
+import { renewSessions } from './sessions';
+import { createSessionWatch } from './sessionWatch';
 
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** Who may call the route. A route that does not say is closed. */
-    access?: 'public' | 'signedIn' | Role;
-  }
-}
-
-export const accounts = fp(async () => {});
+export const accounts = fp(async (app) => {
+  await app.register(guard, {
+    findUser: async (tokenHash) => (await renewSessions(app.pool, [tokenHash], app.now()))[0],
+    watchSession: createSessionWatch(app),
+  });
+});
