@@ -1,10 +1,133 @@
+// Who is signed in on this device, and every way that changes.
+import { createApi, type ApiRequest } from '@faodoi/core/api/client';
+import type { LoginInput, ProfileChange, RegisterInput } from '@faodoi/core/contract/accountInputs';
+import { profileSchema, signInSchema } from '@faodoi/core/contract/accounts';
+import type { StoreApi } from 'zustand';
+import { watchTokenRecord } from '../../device/token';
 import type { BaseServices } from '../baseServices';
-import type { Startable } from '../lifecycle';
+import { stopAll, type Startable } from '../lifecycle';
+import { createLeftovers, type UserData } from './leftovers';
+import { createLocationReporter, type LocationReporter } from './locationReporter';
+import { createSavedSignIn, type SessionState } from './savedSignIn';
 
-export interface Session extends Startable {
+/** Asks whether the last user's unsent messages may be removed. */
+export type ConfirmLoss = (loss: { username: string; unsent: number }) => Promise<boolean>;
+
+export interface Session extends Omit<StoreApi<SessionState>, 'setState'>, Startable {
+  /** Once this resolves, `api` carries the saved token, with or without `start`. */
   restored: Promise<void>;
+  location: LocationReporter;
+  addUserData(data: UserData): void;
+  countUnsent(userId: string): Promise<number>;
+  /** Resolves to false if the user chose to keep the last user's messages instead. So does `register`. */
+  logIn(input: LoginInput, confirmLoss: ConfirmLoss): Promise<boolean>;
+  register(input: RegisterInput, confirmLoss: ConfirmLoss): Promise<boolean>;
+  /** Asks `/me`, which also finds out whether the token still stands. Never rejects. */
+  refresh(): Promise<void>;
+  changeProfile(change: ProfileChange): Promise<void>;
+  /** Works offline: the server is told when it can be reached. */
+  logOut(): Promise<void>;
+  requestDeletion(): Promise<void>;
 }
 
-export function createSession(_base: BaseServices): Session {
-  return { restored: Promise.resolve(), start: () => () => {} };
+export function createSession(base: BaseServices): Session {
+  const { api, presence, queryClient, toasts, translator } = base;
+  const saved = createSavedSignIn(() => toasts.show(translator.t('account.notSavedOnDevice')));
+  const { getState, getInitialState, subscribe } = saved.store;
+  // A client with no credentials, so that the refusal of an old token cannot end the present sign-in.
+  const leftovers = createLeftovers(saved, createApi(api.baseUrl));
+  const location = createLocationReporter(base, saved);
+  const deviceOwner = (): SessionState['expired'] => getState().profile ?? getState().expired;
+  let profileRequests = 0;
+
+  function onExpired(): void {
+    const owner = deviceOwner();
+    const expired = owner && { userId: owner.userId, username: owner.username };
+    void saved.change({ token: null, profile: null, expired });
+  }
+
+  subscribe(({ token }, before) => {
+    if (token === before.token) return;
+    api.setCredentials(token ? { token, onExpired } : null);
+    queryClient.removeQueries({ queryKey: ['user'] });
+  });
+
+  async function handOverTo(next: Pick<SessionState, 'token' | 'profile'>): Promise<void> {
+    const { token, toRevoke, toErase } = getState();
+    const owner = deviceOwner();
+    await saved.change({
+      ...next,
+      expired: null,
+      toRevoke: toRevoke.concat(token ?? []),
+      toErase: toErase.concat(owner?.userId ?? []).filter((userId) => userId !== next.profile?.userId),
+    });
+    void leftovers.revoke();
+    await leftovers.erase();
+  }
+
+  async function enter(url: string, data: LoginInput, confirmLoss: ConfirmLoss): Promise<boolean> {
+    const signIn = await api.json(signInSchema, { method: 'POST', url, data });
+    const owner = deviceOwner();
+    if (owner && owner.userId !== signIn.profile.userId) {
+      const unsent = await leftovers.countUnsent(owner.userId);
+      if (unsent > 0 && !(await confirmLoss({ username: owner.username, unsent }))) {
+        await saved.change({ toRevoke: [...getState().toRevoke, signIn.token] });
+        void leftovers.revoke();
+        return false;
+      }
+    }
+    await handOverTo(signIn);
+    if (signIn.profile.role === 'member') void location.send('login');
+    return true;
+  }
+
+  async function takeProfile(request: Omit<ApiRequest, 'url'>): Promise<void> {
+    const { token } = getState();
+    const number = ++profileRequests;
+    const profile = await api.json(profileSchema, { ...request, url: '/me' });
+    const overtaken = !request.data && number !== profileRequests;
+    if (token === getState().token && !overtaken) await saved.change({ profile });
+  }
+
+  async function refresh(): Promise<void> {
+    // Only a 401 ends a sign-in, and the API client reports that itself.
+    if (getState().token) await takeProfile({}).catch(() => {});
+  }
+
+  function catchUp(): void {
+    const { online, foreground } = presence.getState();
+    if (online && foreground) void Promise.all([refresh(), leftovers.revoke()]);
+  }
+
+  const logOut = (): Promise<void> => handOverTo({ token: null, profile: null });
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    restored: saved.reload(),
+    location,
+    addUserData: leftovers.addUserData,
+    countUnsent: leftovers.countUnsent,
+    logIn: (input, confirmLoss) => enter('/auth/login', input, confirmLoss),
+    register: (input, confirmLoss) => enter('/auth/register', input, confirmLoss),
+    refresh,
+    changeProfile: (data) => takeProfile({ method: 'PATCH', data }),
+    logOut,
+    async requestDeletion() {
+      await api.json(profileSchema, { method: 'POST', url: '/me/deletion-request' });
+      await logOut();
+    },
+    start() {
+      void leftovers.erase();
+      catchUp();
+      return stopAll([
+        watchTokenRecord(() => void saved.reload().then(leftovers.erase)),
+        presence.subscribe(
+          (now, before) =>
+            (now.online !== before.online || now.foreground !== before.foreground) && catchUp(),
+        ),
+      ]);
+    },
+  };
 }
