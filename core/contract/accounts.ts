@@ -45,6 +45,7 @@ export const locationsQuerySchema = z.object({
   before: z.uuid().optional().describe('The id of the last report of the page before'),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
+export type LocationsQuery = z.infer<typeof locationsQuerySchema>;
 export const locationsSchema = z.object({ locations: z.array(locationReportSchema) });
 
 export const profileSchema = z.object({

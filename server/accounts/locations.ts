@@ -1,5 +1,5 @@
 // Storing and reading location reports. Every stored time is the server's, since control sends crews by their age.
-import type { LocationReport, NewLocation } from '@faodoi/core/contract/accounts';
+import type { LocationReport, LocationsQuery, NewLocation } from '@faodoi/core/contract/accounts';
 import { MINUTE } from '@faodoi/core/time/units';
 import { publish } from '../db/bus';
 import type { Database } from '../db/connection';
@@ -71,4 +71,26 @@ export async function lastLocations(db: Database, userIds: string[]): Promise<Ma
     .where((row) => row('user_id', '=', row.fn.any(row.val(userIds))))
     .execute();
   return new Map(rows.map((row) => [row.user_id, toLocationReport(row)]));
+}
+
+export async function listLocations(
+  db: Database,
+  { userId, before, limit }: LocationsQuery,
+): Promise<LocationReport[]> {
+  const missing = (): Refusal => new Refusal('not_found');
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where((row) => row.and({ id: userId, active: true }))
+    .executeTakeFirstOrThrow(missing);
+
+  let reports = db.selectFrom('location_reports').selectAll().where('user_id', '=', userId);
+  if (before) {
+    const last = await reports.where('id', '=', before).executeTakeFirstOrThrow(missing);
+    reports = reports.where((row) =>
+      row(row.refTuple('captured_at', 'id'), '<', row.tuple(last.captured_at, last.id)),
+    );
+  }
+  const rows = await reports.orderBy('captured_at', 'desc').orderBy('id', 'desc').limit(limit).execute();
+  return rows.map(toLocationReport);
 }

@@ -1,5 +1,6 @@
 import fp from 'fastify-plugin';
 import { guard } from './guard';
+import { accountRoutes } from './routes';
 import { renewSessions } from './sessions';
 import { createSessionWatch } from './sessionWatch';
 
@@ -8,4 +9,5 @@ export const accounts = fp(async (app) => {
     findUser: async (tokenHash) => (await renewSessions(app.pool, [tokenHash], app.now()))[0],
     watchSession: createSessionWatch(app),
   });
+  await app.register(accountRoutes);
 });

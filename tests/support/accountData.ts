@@ -1,7 +1,7 @@
 // Valid request bodies. They import no server code, so Jest can use them too.
 import { randomUUID } from 'node:crypto';
 import type { RegisterInput } from '@faodoi/core/contract/accountInputs';
-import type { NewLocation } from '@faodoi/core/contract/accounts';
+import type { NewLocation, SignIn } from '@faodoi/core/contract/accounts';
 
 export function registration(details: Partial<RegisterInput> = {}): RegisterInput {
   return {
@@ -26,4 +26,9 @@ export function newLocation(details: Partial<NewLocation> = {}): NewLocation {
     ageMs: 0,
     ...details,
   };
+}
+
+/** The key and the record under which a device keeps a sign-in. */
+export function savedSignIn(signIn: SignIn): [string, string] {
+  return ['faodoi.signIn', JSON.stringify({ ...signIn, expired: null, toRevoke: [], toErase: [] })];
 }
