@@ -11,6 +11,8 @@ export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'params'
   url: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  /** For uploads, whose bytes count as sent while they still wait in the system's buffer. */
+  stallTimeoutMs?: number;
   /** Called with the share of the body sent so far, from 0 to 1. */
   onSendProgress?: (fraction: number) => void;
 }
@@ -37,7 +39,7 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(body?.code ?? codeForStatus(response.status), body?.message, response.status);
 }
 
-export function createApi(baseUrl: string, stallTimeoutMs: number = STALL_TIMEOUT_MS): Api {
+export function createApi(baseUrl: string): Api {
   const http = create({
     baseURL: baseUrl,
     validateStatus: (status) => (status >= 200 && status < 300) || status === 304,
@@ -47,6 +49,7 @@ export function createApi(baseUrl: string, stallTimeoutMs: number = STALL_TIMEOU
   async function send<Body>({
     signal,
     onSendProgress,
+    stallTimeoutMs = STALL_TIMEOUT_MS,
     ...request
   }: ApiRequest): Promise<AxiosResponse<Body>> {
     const sentWith = credentials;

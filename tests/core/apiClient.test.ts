@@ -18,8 +18,8 @@ const refuse = (status, code) => (_request, response) =>
     .end(JSON.stringify({ code, message: code }));
 
 test('a server that says nothing times out', async () => {
-  const api = createApi(await serve(() => {}), 50);
-  await expect(api.send({ url: '/' })).rejects.toMatchObject({ code: 'timeout' });
+  const api = createApi(await serve(() => {}));
+  await expect(api.send({ url: '/', stallTimeoutMs: 50 })).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('an answer that keeps trickling in outlasts the timeout', async () => {
@@ -30,7 +30,7 @@ test('an answer that keeps trickling in outlasts the timeout', async () => {
       50,
     );
   });
-  expect((await createApi(url, 2000).send({ url: '/' })).data).toHaveLength(60);
+  expect((await createApi(url).send({ url: '/', stallTimeoutMs: 2000 })).data).toHaveLength(60);
 });
 
 test('a link that drops, before or during the answer, reads as offline', async () => {
