@@ -20,7 +20,7 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
 
 async function ifRecent(reading: Promise<Location.LocationObject | null>): Promise<Fix | null> {
   const location = await reading.catch(() => null);
-  return location && Date.now() - location.timestamp <= MAX_FIX_AGE_MS ? toFix(location) : null;
+  return location && Math.abs(Date.now() - location.timestamp) <= MAX_FIX_AGE_MS ? toFix(location) : null;
 }
 
 function freshReading(): Promise<Location.LocationObject | null> {

@@ -12,6 +12,7 @@ import { useWords } from '../../state/hooks';
 import { useServices } from '../../state/services';
 import { palettes, SchemeContext } from '../../theme';
 import { fontFiles } from '../../theme/fonts';
+import { SignOutNavigation } from '../account/SignOutNavigation';
 import { ToastHost } from './ToastHost';
 
 export function AppShell(): ReactNode {
@@ -37,6 +38,7 @@ export function AppShell(): ReactNode {
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
         <ToastHost />
+        <SignOutNavigation />
       </GestureHandlerRootView>
     </SchemeContext>
   );
