@@ -23,3 +23,30 @@ export type Severity = (typeof SEVERITIES)[number];
 export type DayNight = 'D' | 'N';
 
 export const MAX_DAYS = 7;
+
+/** What a satellite reported. */
+export interface Detection {
+  satellite: Satellite;
+  /** Milliseconds since the epoch, on a whole minute. */
+  time: number;
+  lat: number;
+  lon: number;
+  confidence: Confidence;
+  dayNight: DayNight;
+  /** Brightness temperatures, in kelvin. */
+  brightTi4: number;
+  brightTi5: number;
+  /** Fire radiative power, in megawatts. */
+  frp: number;
+  /** The pixel's size across and along the satellite's path, in kilometres. */
+  scan: number;
+  track: number;
+}
+
+export interface Hotspot extends Detection {
+  /** NOAA20_2026-03-09_1840_18.19393_98.5877 */
+  id: string;
+  acqDate: string;
+  acqTimeUtc: string;
+  severity: Severity;
+}

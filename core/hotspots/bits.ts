@@ -1,0 +1,93 @@
+// Signed whole numbers as Exp-Golomb codes, as in video streams: small values take few bits, and any fits.
+// A code of order k is zigzag(value) + 2^k in binary, after one zero for each of its digits beyond k + 1.
+
+/** Keeps every code within 31 binary digits, where JavaScript's bit operators are exact. */
+const MAX_MAGNITUDE = 2 ** 28;
+export const MAX_ORDER = 24;
+
+const zigzag = (value: number): number => (value << 1) ^ (value >> 31);
+const digitsOf = (value: number): number => 32 - Math.clz32(value);
+
+/** The order that suits the values best, and about how many bits they then take. */
+export function cheapestOrder(values: Int32Array): { order: number; bits: number } {
+  const byDigits = new Uint32Array(33);
+  for (let at = 0; at < values.length; at++) byDigits[digitsOf(zigzag(values[at]!))]!++;
+  let best = { order: 0, bits: Infinity };
+  for (let order = 0; order <= MAX_ORDER; order++) {
+    let bits = values.length * (order + 1);
+    for (let over = 1; order + over < byDigits.length; over++) {
+      // Adding 2^order carries into one more digit for a share of 2^(1 - over) of these values.
+      bits += byDigits[order + over]! * 2 * (over - 1 + 1 / (1 << Math.min(over - 1, 30)));
+    }
+    if (bits < best.bits) best = { order, bits };
+  }
+  return best;
+}
+
+export interface BitWriter {
+  write(value: number, order: number): void;
+  finish(): Uint8Array;
+}
+
+export function createBitWriter(): BitWriter {
+  let bytes = new Uint8Array(1024);
+  let length = 0;
+  let held = 0;
+  let heldBits = 0;
+
+  function put(value: number, width: number): void {
+    if (width > 16) {
+      put(value >>> 16, width - 16);
+      put(value & 0xffff, 16);
+      return;
+    }
+    held = (held << width) | value;
+    for (heldBits += width; heldBits >= 8; heldBits -= 8) bytes[length++] = held >>> (heldBits - 8);
+  }
+
+  return {
+    write(value, order) {
+      if (Math.abs(value) > MAX_MAGNITUDE) throw new RangeError('A value is too large to encode');
+      if (length + 16 > bytes.length) {
+        const larger = new Uint8Array(bytes.length * 4);
+        larger.set(bytes);
+        bytes = larger;
+      }
+      const code = zigzag(value) + (1 << order);
+      const digits = digitsOf(code);
+      put(0, digits - 1 - order);
+      put(code, digits);
+    },
+    finish() {
+      put(0, 7);
+      return bytes.subarray(0, length);
+    },
+  };
+}
+
+/** Returns a function that reads the next value. It throws where the bytes hold no whole code. */
+export function createBitReader(bytes: Uint8Array): (order: number) => number {
+  const { clz32 } = Math;
+  const end = bytes.length * 8;
+  const padded = new Uint8Array(bytes.length + 16);
+  padded.set(bytes);
+  let position = 0;
+
+  function peek(bit: number): number {
+    const at = bit >> 3;
+    const word = (padded[at]! << 24) | (padded[at + 1]! << 16) | (padded[at + 2]! << 8) | padded[at + 3]!;
+    return (word << (bit & 7)) | (padded[at + 4]! >> (8 - (bit & 7)));
+  }
+
+  return (order) => {
+    const ahead = peek(position);
+    const zeros = clz32(ahead);
+    const digits = zeros + order + 1;
+    const width = zeros + digits;
+    const code = width <= 32 ? ahead >>> (32 - width) : peek(position + zeros) >>> (32 - digits);
+    position += width;
+    if (digits > 31 || position > end) throw new RangeError('The hotspot data is damaged');
+    const folded = code - (1 << order);
+    return (folded >>> 1) ^ -(folded & 1);
+  };
+}
