@@ -7,6 +7,7 @@ import { freshnessSchema, type Freshness } from '../contract/hotspots';
 import type { Work } from '../work/slices';
 import { cheapestOrder, createBitReader, createBitWriter, type BitWriter } from './bits';
 import { blankColumns, FIELDS, type Field, type HotspotColumns, type Rows } from './columns';
+import { passesOf } from './passes';
 
 export const HOTSPOTS_MEDIA_TYPE = 'application/vnd.faodoi.hotspots';
 
@@ -17,8 +18,6 @@ export interface DecodedHotspots {
 
 const SIGNATURE = [0x46, 0x48, 1];
 const HEADER_BYTES = SIGNATURE.length + 4;
-/** A longer pass is written in parts, so that reading can pause between them. */
-const MAX_PASS_ROWS = 4096;
 const PER_ROW = FIELDS.filter((field) => field !== 'satellite' && field !== 'minute');
 const ORDERS = { flag: 0, small: 4, count: 6, minute: 10 };
 
@@ -64,25 +63,19 @@ function readColumn(read: (order: number) => number, column: Column, from: numbe
 
 /** Encodes the given rows, which must be in rising order. */
 export function encodeHotspots(columns: HotspotColumns, rows: Rows, freshness: Freshness): Uint8Array {
-  const { satellite, minute } = columns;
   const writer = createBitWriter();
   const json = JSON.stringify(freshness);
   writer.write(json.length, ORDERS.count);
   for (let at = 0; at < json.length; at++) writer.write(json.charCodeAt(at) - 64, 7);
   writer.write(rows.length, ORDERS.count);
 
-  for (let from = 0, lastMinute = 0; from < rows.length;) {
-    const first = rows[from]!;
-    const limit = Math.min(rows.length, from + MAX_PASS_ROWS);
-    let to = from + 1;
-    while (to < limit && minute[rows[to]!] === minute[first] && satellite[rows[to]!] === satellite[first])
-      to++;
-    writer.write(satellite[first]!, ORDERS.flag);
-    writer.write(minute[first]! - lastMinute, ORDERS.minute);
+  let lastMinute = 0;
+  for (const { from, to, satellite, minute } of passesOf(columns, rows)) {
+    writer.write(satellite, ORDERS.flag);
+    writer.write(minute - lastMinute, ORDERS.minute);
     writer.write(to - from, ORDERS.count);
     for (const field of PER_ROW) writeColumn(writer, columns[field], rows.subarray(from, to));
-    lastMinute = minute[first]!;
-    from = to;
+    lastMinute = minute;
   }
 
   const codes = writer.finish();

@@ -54,7 +54,7 @@ export const NO_HOTSPOTS = blankColumns(0);
 export const FIELDS = Object.keys(NO_HOTSPOTS).filter((key) => key !== 'count') as Field[];
 
 /** Rows run west to east along strips 0.04° high, which keeps a fire's pixels together and deltas small. */
-const STRIP_BITS = 12;
+export const STRIP_BITS = 12;
 
 /** The order of all columns. Zero means the same id. */
 export function compareRows(a: HotspotColumns, i: number, b: HotspotColumns, j: number): number {
@@ -100,7 +100,7 @@ export function allRows({ count }: HotspotColumns): Rows {
   return rows;
 }
 
-/** New columns of the given rows, which must be in rising order. */
+/** New columns of the given rows, which must follow `compareRows`. */
 export function* takeRows(columns: HotspotColumns, rows: Rows): Work<HotspotColumns> {
   const taken = blankColumns(rows.length);
   yield* inChunks(rows.length, (from, to) => {

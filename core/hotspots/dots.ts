@@ -1,13 +1,13 @@
 // What the map draws: a few MultiPoint features, one for each look a dot can have in each round. They are
 // handed over once; showing a round or hiding a severity is a layer filter, and taps are answered from the columns.
-import { MINUTE } from '../time/units';
 import { inChunks, type Work } from '../work/slices';
 import { PER_READING, type HotspotColumns, type Rows } from './columns';
 import { SEVERITIES, type DayNight, type Severity } from './model';
-import { roundOf } from './rounds';
+import { inPasses } from './passes';
+import type { Round } from './rounds';
 
 export interface DotProperties {
-  round: number;
+  round: Round;
   severity: Severity;
   dayNight: DayNight;
   /** 0 to 3: how many of POWER_STEPS_MW the fire reaches. */
@@ -25,17 +25,11 @@ export function powerClass(frp: number): number {
 
 /** A FeatureCollection as JSON text, in drawing order: the most severe and powerful come last. */
 export function* dotsJson(columns: HotspotColumns, rows: Rows): Work<string> {
-  const { minute, lat, lon, confidence, night, frp } = columns;
+  const { lat, lon, confidence, night, frp } = columns;
   const groups = new Map<number, { look: number; properties: DotProperties; rows: number[] }>();
-  let lastMinute = NaN;
-  let round = 0;
-  yield* inChunks(rows.length, (from, to) => {
+  yield* inPasses(columns, rows, ({ from, to, round }) => {
     for (let at = from; at < to; at++) {
       const row = rows[at]!;
-      if (minute[row] !== lastMinute) {
-        lastMinute = minute[row]!;
-        round = roundOf(lastMinute * MINUTE);
-      }
       const power = powerClass(frp[row]! / PER_READING);
       const look = (confidence[row]! * POWER_CLASSES + power) * 2 + night[row]!;
       const group = groups.get(round * LOOKS + look);

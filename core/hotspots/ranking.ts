@@ -1,0 +1,74 @@
+// The worst areas, and how each has changed since the same round a day before.
+import { AREA_LEVELS, type Area, type AreaLevel } from '../areas/model';
+import { inChunks, type Work } from '../work/slices';
+import type { HotspotColumns, Rows } from './columns';
+import type { RoundCoverage } from './freshness';
+import type { Places } from './places';
+import { ROUNDS_PER_DAY } from './rounds';
+import { applyLens, type Lens } from './select';
+
+export interface RankedArea {
+  area: Area;
+  count: number;
+  /** Null where the two rounds cannot fairly be compared. */
+  change: number | null;
+}
+
+export interface RankingQuery {
+  level: AreaLevel;
+  lens: Lens;
+  rounds: readonly RoundCoverage[];
+}
+
+/** The level that divides an area. A sub-district has none below it, and is ranked alone. */
+export function levelBelow(area: Area | null): AreaLevel {
+  return area ? (AREA_LEVELS[AREA_LEVELS.indexOf(area.level) + 1] ?? area.level) : 'province';
+}
+
+function* countByArea(
+  columns: HotspotColumns,
+  rows: Rows,
+  { areas, index }: Places,
+  lens: Lens,
+): Work<{ total: number; within: (area: Area) => number }> {
+  const shown = yield* applyLens(columns, rows, lens);
+  // before[n] ends as the number of rows placed before area n, those OUTSIDE included.
+  const before = new Uint32Array(areas.all.length + 1);
+  yield* inChunks(shown.length, (from, to) => {
+    for (let at = from; at < to; at++) before[index[shown[at]!]! + 1]!++;
+  });
+  for (let at = 1; at < before.length; at++) before[at]! += before[at - 1]!;
+  return { total: shown.length, within: (area) => before[area.end]! - before[area.index]! };
+}
+
+/** A satellite's outage, or a round that has not arrived yet, must not read as fires going out. */
+function comparable(now: RoundCoverage, before: RoundCoverage, rowsNow: number): boolean {
+  const hasData = ({ coverage }: RoundCoverage): boolean => coverage === 'complete' || coverage === 'partial';
+  const arrived = hasData(now) || (now.coverage === 'arriving' && rowsNow > 0);
+  return arrived && hasData(before) && now.missing.join() === before.missing.join();
+}
+
+/** Largest first. An area with no hotspot is left out, unless it had some a day before. */
+export function* rankAreas(
+  columns: HotspotColumns,
+  rows: Rows,
+  places: Places,
+  { level, lens, rounds }: RankingQuery,
+): Work<RankedArea[]> {
+  const counts = yield* countByArea(columns, rows, places, lens);
+  const now = rounds.find(({ round }) => round === lens.round);
+  const before = now && rounds.find(({ round }) => round === now.round - ROUNDS_PER_DAY);
+  const earlier =
+    before && comparable(now, before, counts.total)
+      ? yield* countByArea(columns, rows, places, { ...lens, round: before.round })
+      : null;
+
+  return places.areas.all
+    .filter((area) => area.level === level)
+    .map((area) => {
+      const count = counts.within(area);
+      return { area, count, change: earlier && count - earlier.within(area) };
+    })
+    .filter(({ count, change }) => count > 0 || change)
+    .sort((a, b) => b.count - a.count || a.area.index - b.area.index);
+}
