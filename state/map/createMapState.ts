@@ -3,12 +3,16 @@ import { filterSchema, type FilterState } from '@faodoi/core/hotspots/filter';
 import type { BaseServices } from '../baseServices';
 import type { Startable } from '../lifecycle';
 import { createStoredStore, type StoredStore } from '../storedStore';
+import { createAreaSource, type AreaSource } from './areas';
 import { createCamera, type Camera } from './camera';
+import { createStatusSource, type StatusSource } from './status';
 
 export interface MapState extends Startable {
   filter: StoredStore<FilterState>;
   camera: Camera;
-  restored: Promise<void>;
+  status: StatusSource;
+  areas: AreaSource;
+  restored: Promise<unknown>;
   /** Stores the filter, loads its hotspots and fits the map to its area. */
   applyFilter(filter: FilterState): void;
   /** Marks a place and flies to it. */
@@ -16,13 +20,16 @@ export interface MapState extends Startable {
   fitBounds(bbox: Bbox): void;
 }
 
-export function createMapState(_base: BaseServices): MapState {
+export function createMapState(base: BaseServices): MapState {
   const filter = createStoredStore('filter', filterSchema);
   const camera = createCamera();
+  const status = createStatusSource(base);
   return {
+    status,
+    areas: createAreaSource(base, status),
     filter,
     camera,
-    restored: filter.restored,
+    restored: Promise.all([filter.restored, status.remembered.restored]),
     applyFilter(next) {
       filter.setState(next);
       camera.ask({ to: 'area', areaId: next.areaId });
