@@ -21,7 +21,10 @@ export interface AreaSource extends StoreApi<{ areas: Areas | null; hash: string
 }
 
 export function createAreaSource({ api, queryClient }: BaseServices, status: StatusSource): AreaSource {
-  const store = createStore<{ areas: Areas | null; hash: string | null }>(() => ({ areas: null, hash: null }));
+  const store = createStore<{ areas: Areas | null; hash: string | null }>(() => ({
+    areas: null,
+    hash: null,
+  }));
   const query: FetchQueryOptions<Areas> = {
     queryKey: ['areas'],
     staleTime: Infinity,

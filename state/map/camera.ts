@@ -3,9 +3,7 @@ import type { Bbox, LatLon } from '@faodoi/core/coordinates/geometry';
 import { createStore, type StoreApi } from 'zustand';
 
 export type CameraRequest =
-  | { to: 'area'; areaId: string | null }
-  | { to: 'bounds'; bbox: Bbox }
-  | { to: 'place'; place: LatLon };
+  { to: 'area'; areaId: string | null } | { to: 'bounds'; bbox: Bbox } | { to: 'place'; place: LatLon };
 
 export interface Camera extends StoreApi<{ request: CameraRequest | null }> {
   ask(request: CameraRequest): void;
