@@ -3,21 +3,25 @@
 
 /** Keeps every code within 31 binary digits, where JavaScript's bit operators are exact. */
 const MAX_MAGNITUDE = 2 ** 28;
-export const MAX_ORDER = 24;
+const MAX_ORDER = 24;
 
 const zigzag = (value: number): number => (value << 1) ^ (value >> 31);
 const digitsOf = (value: number): number => 32 - Math.clz32(value);
 
 /** The order that suits the values best, and about how many bits they then take. */
 export function cheapestOrder(values: Int32Array): { order: number; bits: number } {
-  const byDigits = new Uint32Array(33);
-  for (let at = 0; at < values.length; at++) byDigits[digitsOf(zigzag(values[at]!))]!++;
+  const byDigits: number[] = [];
+  for (let at = 0; at < values.length; at++) {
+    const digits = digitsOf(zigzag(values[at]!));
+    while (byDigits.length <= digits) byDigits.push(0);
+    byDigits[digits]!++;
+  }
   let best = { order: 0, bits: Infinity };
-  for (let order = 0; order <= MAX_ORDER; order++) {
+  for (let order = 0; order < byDigits.length && order <= MAX_ORDER; order++) {
     let bits = values.length * (order + 1);
-    for (let over = 1; order + over < byDigits.length; over++) {
-      // Adding 2^order carries into one more digit for a share of 2^(1 - over) of these values.
-      bits += byDigits[order + over]! * 2 * (over - 1 + 1 / (1 << Math.min(over - 1, 30)));
+    // Adding 2^order carries into one more digit for a share of the values, which halves with each digit over.
+    for (let over = 0, share = 1; order + 1 + over < byDigits.length; over++, share /= 2) {
+      bits += byDigits[order + 1 + over]! * 2 * (over + share);
     }
     if (bits < best.bits) best = { order, bits };
   }
@@ -47,7 +51,7 @@ export function createBitWriter(): BitWriter {
 
   return {
     write(value, order) {
-      if (Math.abs(value) > MAX_MAGNITUDE) throw new RangeError('A value is too large to encode');
+      if (!(Math.abs(value) <= MAX_MAGNITUDE)) throw new RangeError('A value cannot be encoded');
       if (length + 16 > bytes.length) {
         const larger = new Uint8Array(bytes.length * 4);
         larger.set(bytes);
@@ -65,8 +69,10 @@ export function createBitWriter(): BitWriter {
   };
 }
 
-/** Returns a function that reads the next value. It throws where the bytes hold no whole code. */
-export function createBitReader(bytes: Uint8Array): (order: number) => number {
+/** Reads the next value. It throws where the bytes hold no whole code. */
+export type BitReader = (order: number) => number;
+
+export function createBitReader(bytes: Uint8Array): BitReader {
   const { clz32 } = Math;
   const end = bytes.length * 8;
   const padded = new Uint8Array(bytes.length + 16);

@@ -53,8 +53,8 @@ export const NO_HOTSPOTS = blankColumns(0);
 
 export const FIELDS = Object.keys(NO_HOTSPOTS).filter((key) => key !== 'count') as Field[];
 
-/** Rows run west to east along strips 0.04° high, which keeps a fire's pixels together and deltas small. */
-export const STRIP_BITS = 12;
+/** Rows run west to east along strips 0.16° high, which keeps a fire's pixels together and deltas small. */
+export const STRIP_BITS = 14;
 
 /** The order of all columns. Zero means the same id. */
 export function compareRows(a: HotspotColumns, i: number, b: HotspotColumns, j: number): number {
