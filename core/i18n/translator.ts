@@ -4,6 +4,7 @@ import { errorMessages } from './errorMessages';
 import type { Language } from './language';
 import { about } from './strings/about';
 import { account } from './strings/account';
+import { baseMap } from './strings/baseMap';
 import { chat } from './strings/chat';
 import { chatNotices } from './strings/chatNotices';
 import { common } from './strings/common';
@@ -17,6 +18,7 @@ import { team } from './strings/team';
 const subjects = {
   about,
   account,
+  baseMap,
   chat,
   chatNotices,
   common,
