@@ -10,18 +10,37 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   detail?: string;
   glyph?: Glyph;
   color?: ColorName;
-  /** Drawn at the row's end: a value, a caret, a badge. */
+  /** What the row is set to. It sits beside the title, or under it where there is no room. */
+  value?: string;
+  valueColor?: ColorName;
+  /** Drawn at the row's end: a caret, a tick, a badge. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, detail, glyph, color, trailing, ...touch }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  glyph,
+  color,
+  value,
+  valueColor,
+  trailing,
+  ...touch
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {glyph && <Icon glyph={glyph} color={color ?? 'muted'} />}
       <View style={styles.words}>
-        <Text weight="strong" color={color ?? 'heading'}>
-          {title}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text weight="strong" color={color ?? 'heading'} style={styles.wrapping}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text color={valueColor} style={styles.wrapping}>
+              {value}
+            </Text>
+          )}
+        </View>
         {detail !== undefined && <Text variant="note">{detail}</Text>}
       </View>
       {trailing}
@@ -45,4 +64,6 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flex: 1 },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  wrapping: { flexShrink: 1 },
 });

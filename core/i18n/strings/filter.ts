@@ -1,5 +1,43 @@
-const en = {};
+const en = {
+  title: 'Filter',
+  reset: 'Reset',
+  apply: 'View results on map',
+  offline: 'The map keeps its last result until the signal returns.',
+  area: 'Area',
+  level: { province: 'Province', district: 'District', subdistrict: 'Sub-district' },
+  any: { province: 'All provinces', district: 'All districts', subdistrict: 'All sub-districts' },
+  areasFailed: 'The list of areas could not be loaded.',
+  search: 'Search in Thai or English',
+  elsewhere: 'Not in this list, but found elsewhere in the north',
+  noMatch: 'No area has that name',
+  noMatchHint: 'Try a part of the name. Only the 17 northern provinces are covered.',
+  satellite: 'Satellite',
+  allSatellites: 'All',
+  timeOfDay: 'Time of day',
+  dayNight: { BOTH: 'Both', D: 'Day', N: 'Night' },
+  days: 'Days back',
+  since: 'Since {{time}}, so that no satellite pass is cut in half.',
+};
 
-const th: typeof en = {};
+const th: typeof en = {
+  title: 'ตัวกรอง',
+  reset: 'ล้างค่า',
+  apply: 'ดูผลบนแผนที่',
+  offline: 'แผนที่จะแสดงผลล่าสุดไว้จนกว่าจะมีสัญญาณ',
+  area: 'พื้นที่',
+  level: { province: 'จังหวัด', district: 'อำเภอ', subdistrict: 'ตำบล' },
+  any: { province: 'ทุกจังหวัด', district: 'ทุกอำเภอ', subdistrict: 'ทุกตำบล' },
+  areasFailed: 'โหลดรายชื่อพื้นที่ไม่สำเร็จ',
+  search: 'ค้นหาด้วยชื่อไทยหรืออังกฤษ',
+  elsewhere: 'ไม่พบในรายการนี้ แต่พบที่อื่นในภาคเหนือ',
+  noMatch: 'ไม่พบพื้นที่ชื่อนี้',
+  noMatchHint: 'ลองพิมพ์เพียงบางส่วนของชื่อ แอปครอบคลุมเฉพาะ 17 จังหวัดภาคเหนือ',
+  satellite: 'ดาวเทียม',
+  allSatellites: 'ทั้งหมด',
+  timeOfDay: 'ช่วงเวลา',
+  dayNight: { BOTH: 'ทั้งสองช่วง', D: 'กลางวัน', N: 'กลางคืน' },
+  days: 'จำนวนวันย้อนหลัง',
+  since: 'ตั้งแต่ {{time}} เพื่อให้ได้ข้อมูลครบทุกรอบ',
+};
 
 export const filter = { en, th };
