@@ -1,6 +1,8 @@
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
+export const FOREST_FIRE_LINE = '1362';
+
 export async function openPage(url: string): Promise<void> {
   await openBrowserAsync(url);
 }

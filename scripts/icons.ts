@@ -15,6 +15,7 @@ const ICONS = [
   { file: 'assets/brand/splash.png', size: 1024, share: 0.66, ground: CLEAR },
   { file: 'assets/brand/notification.png', size: 96, share: 0.9, ground: CLEAR },
   { file: 'assets/brand/favicon.png', size: 48, share: 0.9, ground: NAVY },
+  { file: 'assets/brand/badge.png', size: 192, share: 0.74, ground: NAVY },
   { file: 'public/icon-192.png', size: 192, share: 0.74, ground: NAVY },
   { file: 'public/icon-512.png', size: 512, share: 0.62, ground: NAVY },
 ];

@@ -8,6 +8,7 @@ export const size = {
   target: 48,
   chip: 32,
   badge: 22,
+  mark: 64,
   hairline: 1,
   stroke: 2,
   icon: { sm: 16, md: 22, lg: 40 },
