@@ -3,14 +3,13 @@ import { z } from 'zod';
 import { toArabicDigits } from '../i18n/digits';
 import type { Language } from '../i18n/language';
 import { fieldProblems } from '../i18n/strings/accountErrors';
+import { barePhone, isWholePhone } from './phone';
 
 /** Word-break and direction marks, which come along when text is copied from a chat or from contacts. */
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** PostgreSQL cannot store NUL or half of a surrogate pair. */
 const CONTROL_OR_BROKEN = /[\p{Cc}\p{Cs}]/u;
 const USERNAME = /^[a-z0-9._@\u0e01-\u0e3a\u0e40-\u0e4e-]*$/;
-/** A Thai mobile, a Thai landline, or a foreign number with its country code. */
-const PHONE = /^(0[689]\d{8}|0[2-57]\d{7}|\+(?!66)[1-9]\d{7,14})$/;
 
 const isStorable = (text: string): boolean => !CONTROL_OR_BROKEN.test(text);
 const tidyLine = (text: string): string => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
@@ -21,12 +20,6 @@ function tidyUsername(text: string): string {
     .toLowerCase()
     .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33')
     .replace(/\u0e40\u0e40/g, '\u0e41');
-}
-
-function tidyPhone(text: string): string {
-  return toArabicDigits(tidyLine(text))
-    .replace(/[ ().\u2010-\u2015-]/g, '')
-    .replace(/^(\+|00)?660?/, '0');
 }
 
 function inputsIn(language: Language) {
@@ -47,10 +40,7 @@ function inputsIn(language: Language) {
   const details = {
     fullName: line(2, say.fullNameLength),
     unit: line(1, say.unitLength),
-    phone: z
-      .string()
-      .overwrite(tidyPhone)
-      .refine((phone) => PHONE.test(phone), say.phone),
+    phone: z.string().overwrite(tidyLine).overwrite(barePhone).refine(isWholePhone, say.phone),
   };
 
   return {

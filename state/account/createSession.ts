@@ -1,7 +1,8 @@
 // Who is signed in on this device, and every way that changes.
+import { ApiError } from '@faodoi/core/api/ApiError';
 import { createApi, type ApiRequest } from '@faodoi/core/api/client';
 import type { LoginInput, ProfileChange, RegisterInput } from '@faodoi/core/contract/accountInputs';
-import { profileSchema, signInSchema } from '@faodoi/core/contract/accounts';
+import { profileSchema, signInSchema, type Profile } from '@faodoi/core/contract/accounts';
 import type { StoreApi } from 'zustand';
 import { watchTokenRecord } from '../../device/token';
 import type { BaseServices } from '../baseServices';
@@ -10,8 +11,13 @@ import { createLeftovers, type UserData } from './leftovers';
 import { createLocationReporter, type LocationReporter } from './locationReporter';
 import { createSavedSignIn, type SessionState } from './savedSignIn';
 
-/** Asks whether the last user's unsent messages may be removed. */
-export type ConfirmLoss = (loss: { username: string; unsent: number }) => Promise<boolean>;
+export interface Loss {
+  username: string;
+  unsent: number;
+}
+
+/** Asks whether the last user's unsent messages may be removed. If not, nobody is signed in. */
+export type ConfirmLoss = (loss: Loss) => Promise<boolean>;
 
 export interface Session extends Omit<StoreApi<SessionState>, 'setState'>, Startable {
   /** Once this resolves, `api` carries the saved token, with or without `start`. */
@@ -19,12 +25,11 @@ export interface Session extends Omit<StoreApi<SessionState>, 'setState'>, Start
   location: LocationReporter;
   addUserData(data: UserData): void;
   countUnsent(userId: string): Promise<number>;
-  /** Resolves to false if the user chose to keep the last user's messages instead. So does `register`. */
-  logIn(input: LoginInput, confirmLoss: ConfirmLoss): Promise<boolean>;
-  register(input: RegisterInput, confirmLoss: ConfirmLoss): Promise<boolean>;
+  logIn(input: LoginInput, confirmLoss: ConfirmLoss): Promise<void>;
+  register(input: RegisterInput, confirmLoss: ConfirmLoss): Promise<void>;
   /** Asks `/me`, which also finds out whether the token still stands. Never rejects. */
   refresh(): Promise<void>;
-  changeProfile(change: ProfileChange): Promise<void>;
+  changeProfile(change: ProfileChange): Promise<Profile>;
   /** Works offline: the server is told when it can be reached. */
   logOut(): Promise<void>;
   requestDeletion(): Promise<void>;
@@ -38,7 +43,6 @@ export function createSession(base: BaseServices): Session {
   const leftovers = createLeftovers(saved, createApi(api.baseUrl));
   const location = createLocationReporter(base, saved);
   const deviceOwner = (): SessionState['expired'] => getState().profile ?? getState().expired;
-  let profileRequests = 0;
 
   function onExpired(): void {
     const owner = deviceOwner();
@@ -65,28 +69,37 @@ export function createSession(base: BaseServices): Session {
     await leftovers.erase();
   }
 
-  async function enter(url: string, data: LoginInput, confirmLoss: ConfirmLoss): Promise<boolean> {
-    const signIn = await api.json(signInSchema, { method: 'POST', url, data });
+  const logOut = (): Promise<void> => handOverTo({ token: null, profile: null });
+
+  async function enter(url: string, data: LoginInput, confirmLoss: ConfirmLoss): Promise<void> {
+    const signIn = await api
+      .json(signInSchema, { method: 'POST', url, data })
+      .catch(async (error: unknown) => {
+        // Deletion was asked for elsewhere, so what this device kept for the user's return can go too.
+        const deleted = error instanceof ApiError && error.code === 'deletion_pending';
+        if (deleted && deviceOwner()?.username === data.username) await logOut();
+        throw error;
+      });
     const owner = deviceOwner();
     if (owner && owner.userId !== signIn.profile.userId) {
       const unsent = await leftovers.countUnsent(owner.userId);
       if (unsent > 0 && !(await confirmLoss({ username: owner.username, unsent }))) {
         await saved.change({ toRevoke: [...getState().toRevoke, signIn.token] });
         void leftovers.revoke();
-        return false;
+        return;
       }
     }
     await handOverTo(signIn);
     if (signIn.profile.role === 'member') void location.send('login');
-    return true;
   }
 
-  async function takeProfile(request: Omit<ApiRequest, 'url'>): Promise<void> {
-    const { token } = getState();
-    const number = ++profileRequests;
+  async function takeProfile(request: Omit<ApiRequest, 'url'>): Promise<Profile> {
+    const before = getState();
     const profile = await api.json(profileSchema, { ...request, url: '/me' });
-    const overtaken = !request.data && number !== profileRequests;
-    if (token === getState().token && !overtaken) await saved.change({ profile });
+    // A slow read must not undo a save or a location report that finished meanwhile.
+    const overtaken = !request.data && before.profile !== getState().profile;
+    if (before.token === getState().token && !overtaken) await saved.change({ profile });
+    return profile;
   }
 
   async function refresh(): Promise<void> {
@@ -98,8 +111,6 @@ export function createSession(base: BaseServices): Session {
     const { online, foreground } = presence.getState();
     if (online && foreground) void Promise.all([refresh(), leftovers.revoke()]);
   }
-
-  const logOut = (): Promise<void> => handOverTo({ token: null, profile: null });
 
   return {
     getState,

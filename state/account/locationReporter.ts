@@ -30,6 +30,8 @@ export interface LocationReporter extends StoreApi<ReporterState> {
   send(reason: Reason): Promise<void>;
   /** A report that may have arrived goes again under the same id, so that it is stored once. */
   retry(): Promise<void>;
+  /** Moves the member's pin to a fix that they have just sent in chat. That message shows its own status. */
+  share(fix: Fix): Promise<void>;
   dismiss(): void;
 }
 
@@ -107,6 +109,10 @@ export function createLocationReporter(
       const { problem } = store.getState();
       const report = problem?.cause === 'request' ? problem.report : undefined;
       return report && ageOf(report.fix) <= RESEND_LIMIT_MS ? send(lastReason, report) : send('manual');
+    },
+    async share(fix) {
+      const problem = await deliver('manual', attempt.signal, { id: randomUUID(), fix });
+      if (!problem) store.setState({ problem });
     },
     dismiss: cancel,
   };

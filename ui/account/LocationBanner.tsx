@@ -6,22 +6,24 @@ import { useWords } from '../../state/hooks';
 import { useServices } from '../../state/services';
 import { Banner } from '../Banner';
 
-/** "Location not sent", and why. It stays until it is closed or a report gets through. */
-export function LocationBanner({ floating = true }: { floating?: boolean }): ReactNode {
+/** "Location not sent", and why. Over the map it stays until it is closed or the member tries again. */
+export function LocationBanner({ inProfile }: { inProfile?: boolean }): ReactNode {
   const { t } = useWords();
   const { location } = useServices().session;
   const { problem } = useStore(location);
   if (!problem) return null;
+
+  const noFix = problem.cause !== 'request';
+  const why = noFix ? t(`account.noFix.${problem.cause}`) : describeFailure(problem.error, t);
   return (
     <Banner
       tone="caution"
-      floating={floating}
+      floating={!inProfile}
       glyph={GpsSlashIcon}
       text={t('account.locationNotSent')}
-      detail={
-        problem.cause === 'request' ? describeFailure(problem.error, t) : t(`account.noFix.${problem.cause}`)
-      }
-      onDismiss={location.dismiss}
+      detail={noFix && !inProfile ? `${why} ${t('account.thenFromProfile')}` : why}
+      action={!noFix && problem.report ? { label: t('common.retry'), onPress: location.retry } : undefined}
+      onDismiss={inProfile ? undefined : location.dismiss}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '../../state/services';
+import { returnToMap } from './returnToMap';
 
 /** Closes every screen when a sign-in ends, and opens Login over the map if it was the server that ended it. */
 export function SignOutNavigation(): null {
@@ -9,8 +10,7 @@ export function SignOutNavigation(): null {
     () =>
       session.subscribe(({ token, expired }, before) => {
         if (token || !before.token) return;
-        if (router.canDismiss()) router.dismissAll();
-        router.dismissTo('/');
+        returnToMap();
         if (expired) router.push('/login');
       }),
     [session],

@@ -32,9 +32,10 @@ const en = {
   locationSent: 'Location sent',
   locationNotSent: 'Location not sent',
   noFix: {
-    denied: 'Allow location in your device’s settings, then send it from Profile.',
-    unavailable: 'No position found. Turn on location, move to open sky, then send it from Profile.',
+    denied: 'Allow location in your device’s settings.',
+    unavailable: 'No position found. Turn on location, and move under open sky.',
   },
+  thenFromProfile: 'Then send it from Profile.',
 
   profile: 'Profile',
   account: 'Account',
@@ -101,9 +102,10 @@ const th: typeof en = {
   locationSent: 'ส่งตำแหน่งแล้ว',
   locationNotSent: 'ยังไม่ได้ส่งตำแหน่ง',
   noFix: {
-    denied: 'อนุญาตให้ใช้ตำแหน่งในการตั้งค่าของเครื่อง แล้วกดส่งที่หน้าโปรไฟล์',
-    unavailable: 'หาตำแหน่งไม่พบ เปิดบริการตำแหน่ง ออกไปที่โล่ง แล้วกดส่งที่หน้าโปรไฟล์',
+    denied: 'กรุณาอนุญาตให้ใช้ตำแหน่งในการตั้งค่าของเครื่อง',
+    unavailable: 'หาตำแหน่งไม่พบ กรุณาเปิดบริการตำแหน่งและออกไปที่โล่ง',
   },
+  thenFromProfile: 'แล้วกดส่งที่หน้าโปรไฟล์',
 
   profile: 'โปรไฟล์',
   account: 'บัญชี',
