@@ -2,7 +2,7 @@
 import type { Language } from '../i18n/language';
 import type { Area, AreaLevel, Areas } from './model';
 
-const THAI_PREFIXES: Record<AreaLevel, string> = { province: 'จ.', district: 'อ.', subdistrict: 'ต.' };
+export const THAI_PREFIXES: Record<AreaLevel, string> = { province: 'จ.', district: 'อ.', subdistrict: 'ต.' };
 
 /** "ฮอด" or "Hot" */
 export function areaName(area: Area, language: Language): string {

@@ -7,7 +7,7 @@ import type { Freshness } from '../contract/hotspots';
 import { inChunks, runNow, type Work } from '../work/slices';
 import { cheapestOrder, createBitReader, createBitWriter, type BitReader, type BitWriter } from './bits';
 import { readFreshness, writeFreshness } from './codecFreshness';
-import { blankColumns, FIELDS, type Field, type HotspotColumns, type Rows } from './columns';
+import { blankColumns, type Field, type HotspotColumns, type Rows } from './columns';
 import { passesOf } from './passes';
 
 export const HOTSPOTS_MEDIA_TYPE = 'application/vnd.faodoi.hotspots';
@@ -19,8 +19,20 @@ export interface DecodedHotspots {
 
 const SIGNATURE = [0x46, 0x48, 1];
 const HEADER_BYTES = SIGNATURE.length + 4;
-const PER_ROW = FIELDS.filter((field) => field !== 'satellite' && field !== 'minute');
-const ORDERS = { satellite: 0, form: 5, count: 6, minute: 8, mean: 8 };
+const ORDERS = { satellite: 0, form: 5, count: 6, minute: 8 };
+/** The columns of a pass as they are written, each with the order that suits the change in its mean. */
+const MEAN_ORDERS: Record<Exclude<Field, 'satellite' | 'minute'>, number> = {
+  lat: 18,
+  lon: 18,
+  confidence: 0,
+  night: 0,
+  brightTi4: 11,
+  brightTi5: 10,
+  frp: 9,
+  scan: 4,
+  track: 4,
+};
+const PER_ROW = Object.keys(MEAN_ORDERS) as (keyof typeof MEAN_ORDERS)[];
 /** A column's form is its order + 1, negative for offsets from the mean, or this when all values are the mean. */
 const CONSTANT = 0;
 
@@ -37,40 +49,32 @@ function* checksum(bytes: Uint8Array): Work<number> {
   return high * 0x10000 + low;
 }
 
-/** As steps from the row before, which suits neighbours, or as offsets from the mean. Returns the mean. */
-function writeColumn({ write }: BitWriter, column: Column, rows: Rows, lastMean: number): number {
+/** As steps from the row before, which suits neighbours, or as offsets from the mean. */
+function writeColumn({ write }: BitWriter, column: Column, rows: Rows, mean: number): void {
   const offsets = new Int32Array(rows.length);
   const steps = new Int32Array(rows.length);
-  let sum = 0;
-  for (let at = 0; at < rows.length; at++) sum += offsets[at] = column[rows[at]!]!;
-  const mean = Math.round(sum / rows.length);
-  for (let at = 0, previous = 0; at < rows.length; at++) {
-    steps[at] = offsets[at]! - mean - previous;
-    previous = offsets[at]! -= mean;
+  for (let at = 0, previous = mean; at < rows.length; at++) {
+    const value = column[rows[at]!]!;
+    offsets[at] = value - mean;
+    steps[at] = value - previous;
+    previous = value;
   }
-  write(mean - lastMean, ORDERS.mean);
-  if (offsets.every((offset) => offset === 0)) {
-    write(CONSTANT, ORDERS.form);
-    return mean;
-  }
+  if (offsets.every((offset) => offset === 0)) return write(CONSTANT, ORDERS.form);
 
   const [asSteps, asOffsets] = [cheapestOrder(steps), cheapestOrder(offsets)];
   const stepwise = asSteps.bits < asOffsets.bits;
   const [values, { order }] = stepwise ? [steps, asSteps] : [offsets, asOffsets];
   write(stepwise ? order + 1 : -order - 1, ORDERS.form);
   for (let at = 0; at < values.length; at++) write(values[at]!, order);
-  return mean;
 }
 
-function readColumn(read: BitReader, values: Column, lastMean: number): number {
-  const mean = lastMean + read(ORDERS.mean);
+function readColumn(read: BitReader, values: Column, mean: number): void {
   const form = read(ORDERS.form);
   const order = Math.abs(form) - 1;
   const { length } = values;
   if (form === CONSTANT) values.fill(mean);
   else if (form > 0) for (let at = 0, value = mean; at < length; at++) values[at] = value += read(order);
   else for (let at = 0; at < length; at++) values[at] = mean + read(order);
-  return mean;
 }
 
 /** Encodes the given rows, which must be in rising order. */
@@ -80,13 +84,19 @@ export function encodeHotspots(columns: HotspotColumns, rows: Rows, freshness: F
   writer.write(rows.length, ORDERS.count);
 
   let lastMinute = 0;
-  let means = PER_ROW.map(() => 0);
+  const means = PER_ROW.map(() => 0);
   for (const { from, to, satellite, minute } of passesOf(columns, rows)) {
     writer.write(satellite, ORDERS.satellite);
     writer.write(minute - lastMinute, ORDERS.minute);
     writer.write(to - from, ORDERS.count);
     const members = rows.subarray(from, to);
-    means = means.map((mean, at) => writeColumn(writer, columns[PER_ROW[at]!], members, mean));
+    PER_ROW.forEach((field, at) => {
+      const column = columns[field];
+      const mean = Math.round(members.reduce((sum, row) => sum + column[row]!, 0) / members.length);
+      writer.write(mean - means[at]!, MEAN_ORDERS[field]);
+      writeColumn(writer, column, members, mean);
+      means[at] = mean;
+    });
     lastMinute = minute;
   }
 
@@ -110,14 +120,17 @@ export function* decodeHotspots(body: Uint8Array): Work<DecodedHotspots> {
   const read = createBitReader(codes);
   const freshness = readFreshness(read);
   const columns = blankColumns(read(ORDERS.count));
-  let means = PER_ROW.map(() => 0);
+  const means = PER_ROW.map(() => 0);
   for (let from = 0, minute = 0; from < columns.count;) {
     const satellite = read(ORDERS.satellite);
     minute += read(ORDERS.minute);
     const to = from + read(ORDERS.count);
     columns.satellite.fill(satellite, from, to);
     columns.minute.fill(minute, from, to);
-    means = means.map((mean, at) => readColumn(read, columns[PER_ROW[at]!].subarray(from, to), mean));
+    PER_ROW.forEach((field, at) => {
+      means[at]! += read(MEAN_ORDERS[field]);
+      readColumn(read, columns[field].subarray(from, to), means[at]!);
+    });
     from = to;
     yield;
   }
