@@ -1,0 +1,42 @@
+// One satellite's detections as a process holds them in memory, ready for any box and period.
+import { setImmediate } from 'node:timers/promises';
+import type { Areas } from '@faodoi/core/areas/model';
+import { allRows, type HotspotColumns, type Rows } from '@faodoi/core/hotspots/columns';
+import { mergeHotspots } from '@faodoi/core/hotspots/merge';
+import type { Satellite } from '@faodoi/core/hotspots/model';
+import { passesOf } from '@faodoi/core/hotspots/passes';
+import { placeRows, type Places } from '@faodoi/core/hotspots/places';
+import type { Round } from '@faodoi/core/hotspots/rounds';
+import { MINUTE } from '@faodoi/core/time/units';
+import { runSliced } from '@faodoi/core/work/slices';
+import type { Feed } from './tables';
+
+export interface Holding {
+  columns: HotspotColumns;
+  rows: Rows;
+  places: Places;
+  rowsByRound: Map<Round, number>;
+  newestAt: number | null;
+}
+
+export type FeedFacts = Omit<Feed, 'swept_at' | 'failures' | 'next_poll_at'>;
+
+/** What the database held at one instant, so that no state is ever newer than the rows it speaks for. */
+export interface Snapshot {
+  satellites: Record<Satellite, { feed: FeedFacts; holding: Holding }>;
+  /** The database may have moved on, and cannot be asked. */
+  isInDoubt: boolean;
+}
+
+export async function hold(parts: readonly HotspotColumns[], areas: Areas): Promise<Holding> {
+  const columns = await runSliced(mergeHotspots(parts), { pause: setImmediate });
+  const places = await runSliced(placeRows(columns, areas), { pause: setImmediate });
+  const rows = allRows(columns);
+  const rowsByRound = new Map<Round, number>();
+  let newestAt = null;
+  for (const { from, to, round, minute } of passesOf(columns, rows)) {
+    rowsByRound.set(round, (rowsByRound.get(round) ?? 0) + to - from);
+    newestAt = minute * MINUTE;
+  }
+  return { columns, rows, places, rowsByRound, newestAt };
+}

@@ -1,0 +1,100 @@
+// `GET /hotspots`, answered from memory. It asks neither FIRMS nor the database.
+import { hotspotsQuerySchema } from '@faodoi/core/contract/hotspots';
+import { encodeHotspots, HOTSPOTS_MEDIA_TYPE } from '@faodoi/core/hotspots/codec';
+import type { Rows } from '@faodoi/core/hotspots/columns';
+import { CSV, exportChunks, GEOJSON } from '@faodoi/core/hotspots/export';
+import { rowsInBox } from '@faodoi/core/hotspots/select';
+import { SECOND, type Clock } from '@faodoi/core/time/units';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { ServedAreas } from './areaBundle';
+import { contentHash } from './headers';
+import type { Snapshot } from './holding';
+import { sendExport } from './sendExport';
+import { freshnessOf } from './states';
+
+export interface HotspotSource {
+  latest(): Promise<Snapshot>;
+  bundle: ServedAreas;
+  now: Clock;
+}
+
+/** Phones share their carrier's addresses. An answer that is ready costs no more than a refusal, and is free. */
+export const BUILT_ANSWER_LIMIT = { max: 10_000, timeWindow: 10 * SECOND };
+const CACHE_BYTES = 32 * 1024 * 1024;
+const CACHE_ENTRY_OVERHEAD = 1024;
+const EXPORTS = { geojson: GEOJSON, csv: CSV };
+
+const RESPONSES = {
+  200: {
+    description: "The detections, with the satellite's freshness",
+    content: {
+      [HOTSPOTS_MEDIA_TYPE]: { schema: z.unknown() },
+      [GEOJSON.mediaType]: { schema: z.unknown() },
+      [CSV.mediaType]: { schema: z.unknown() },
+    },
+  },
+  304: z.undefined().describe('The ETag in If-None-Match still holds'),
+};
+
+export const hotspotsRoute: FastifyPluginAsyncZod<HotspotSource> = async (app, { latest, bundle, now }) => {
+  const limit = app.rateLimit(BUILT_ANSWER_LIMIT).bind(app);
+  const encoded = new LRUCache<string, { body: Buffer; hash: string }>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: ({ body }) => body.length + CACHE_ENTRY_OVERHEAD,
+  });
+
+  app.get(
+    '/hotspots',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "One satellite's detections in a box and period",
+        querystring: hotspotsQuerySchema,
+        response: RESPONSES,
+      },
+    },
+    async (request, reply) => {
+      const { source: satellite, bbox, days, format } = request.query;
+      const snapshot = await latest();
+      const time = now();
+      const freshness = freshnessOf(snapshot, satellite, days, time);
+      const { feed, holding } = snapshot.satellites[satellite];
+      let selected: Rows | undefined;
+      const rows = (): Rows =>
+        (selected ??= rowsInBox(holding.columns, holding.rows, bbox, Date.parse(freshness.since)));
+
+      const key = JSON.stringify([feed.revision, bbox, freshness]);
+      let answer = encoded.get(key);
+      if (!answer || format !== 'compact') await limit(request, reply);
+      if (!answer) {
+        // A copy, because the encoder's own buffer is up to four times as long.
+        const body = Buffer.from(encodeHotspots(holding.columns, rows(), freshness).slice().buffer);
+        answer = { body, hash: contentHash(body) };
+        encoded.set(key, answer);
+      }
+
+      const tag = format === 'compact' ? `"${answer.hash}"` : `"${answer.hash}-${bundle.hash}-${format}"`;
+      reply.headers({
+        etag: `W/${tag}`,
+        date: new Date(time).toUTCString(),
+        'cache-control': 'no-cache',
+        'satellite-state': freshness.state,
+      });
+      if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+      if (format === 'compact') return reply.type(HOTSPOTS_MEDIA_TYPE).send(answer.body);
+
+      const writer = EXPORTS[format];
+      // A spreadsheet has no room for freshness, so a file that may lack fires says so in its name.
+      const name = `hotspots-${satellite}-${days}d${freshness.state === 'current' ? '' : `-${freshness.state}`}`;
+      reply.type(`${writer.mediaType}; charset=utf-8`);
+      reply.header('content-disposition', `attachment; filename="${name}.${writer.extension}"`);
+      return sendExport(
+        request,
+        reply,
+        exportChunks(writer, holding.columns, rows(), holding.places, freshness),
+      );
+    },
+  );
+};
