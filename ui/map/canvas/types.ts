@@ -1,7 +1,8 @@
 // What the drawn map is given and what it reports. It holds no state of the app's.
+import type { Areas } from '@faodoi/core/areas/model';
 import type { Bbox, LatLon } from '@faodoi/core/coordinates/geometry';
 import type { BaseMap } from '@faodoi/core/hotspots/filter';
-import type { Severity } from '@faodoi/core/hotspots/model';
+import type { DayNight, Severity } from '@faodoi/core/hotspots/model';
 import type { Round } from '@faodoi/core/hotspots/rounds';
 import type { Ref } from 'react';
 
@@ -17,6 +18,7 @@ export interface SelectedDot extends LatLon {
   /** The size of the satellite's pixel in kilometres, across and along its path. */
   scan: number;
   track: number;
+  dayNight: DayNight;
 }
 
 export interface TeamPin extends LatLon {
@@ -42,7 +44,7 @@ export interface MapContent {
   /** Null shows every round. */
   round: Round | null;
   hiddenSeverities: readonly Severity[];
-  areas: unknown;
+  areas: Areas | null;
   areaId: string | null;
   selected: SelectedDot | null;
   markedPlace: LatLon | null;
