@@ -1,5 +1,5 @@
 // Name search in Thai and English at once, forgiving what people leave out or add as they type.
-import { toArabicDigits } from '../i18n/digits';
+import { respell, searchKey } from '../i18n/searchKey';
 import { AREA_LEVELS, type Area, type AreaLevel } from './model';
 
 const PREFIXES: Record<AreaLevel, RegExp> = {
@@ -8,26 +8,18 @@ const PREFIXES: Record<AreaLevel, RegExp> = {
   subdistrict: /^\s*(?:ตำบล|ต\s*\.|ต\s|tambon\b|sub-?district\b|t\.)|\ssub[- ]?district\s*$/i,
 };
 
-/** Keeps letters and digits, without tone marks. */
-function fold(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9\u0e01-\u0e46]/g, '');
-}
-
-/** Two Thai vowels look the same when typed in pieces: ำ as a ring and า, and แ as เ twice. */
-function respell(query: string): string {
-  return toArabicDigits(query)
-    .replace(/\u0e4d[\u0e48-\u0e4b]?\u0e32/g, 'ำ')
-    .replace(/เเ/g, 'แ');
-}
+/** Of a pasted place such as "ต.หางดง อ.ฮอด จ.เชียงใหม่", all but the first name. */
+const PARENTS = /(?:[,›]|(?<=\S)\s+(?:[อจ]\s*\.|อำเภอ|จังหวัด))[^]*/;
 
 const foldedNames = new WeakMap<Area, string>();
 
 /** 0 for a whole name, 1 for its start, 2 for a part inside it, and -1 for no match. */
 function closeness(area: Area, needle: string): number {
   let names = foldedNames.get(area);
-  if (names === undefined) foldedNames.set(area, (names = `|${fold(area.nameTh)}|${fold(area.nameEn)}|`));
+  if (names === undefined)
+    foldedNames.set(area, (names = ` ${searchKey(area.nameTh)} ${searchKey(area.nameEn)} `));
   if (!names.includes(needle)) return -1;
-  return names.includes(`|${needle}|`) ? 0 : names.includes(`|${needle}`) ? 1 : 2;
+  return names.includes(` ${needle} `) ? 0 : names.includes(` ${needle}`) ? 1 : 2;
 }
 
 /**
@@ -35,9 +27,9 @@ function closeness(area: Area, needle: string): number {
  * a prefix named, then the larger. An empty query gives all of them.
  */
 export function searchAreas(choices: readonly Area[], query: string): Area[] {
-  const typed = respell(query);
+  const typed = respell(query).replace(PARENTS, '');
   const named = AREA_LEVELS.find((level) => PREFIXES[level].test(typed));
-  const needle = fold(named ? typed.replace(PREFIXES[named], '') : typed);
+  const needle = searchKey(named ? typed.replace(PREFIXES[named], '') : typed);
   if (!needle) return choices.slice();
 
   const levelRanks = AREA_LEVELS.length + 1;

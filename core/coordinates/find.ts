@@ -11,44 +11,43 @@ const SAME_PLACE_M = 20;
 
 const pattern = (...parts: RegExp[]): RegExp => new RegExp(parts.map((part) => part.source).join(''), 'gi');
 
-/** Not the tail of a longer number. */
-const START = /(?<!\d|\d\.)/;
+/** Not the tail of a longer number, nor negative. A list's "1." may come before. */
+const START = /(?<!\d|\d\d\.|\.\d\.|(?:^|[ (@=])-)/;
 
 const UTM = pattern(
-  START,
-  /(?:(4[78])(?: ?[NPQ]|(?=[ ,]))[ ,:;/-]{0,3}|(?<!\d-))/,
-  /(?:[EX] ?[:=.]? ?)?0?([1-8]\d{5}(?:\.\d+)?)(?!\d)/,
+  /(?<!\d|\d\d[.-])/,
+  /(?:(\d\d(?= ?[NPQR])|4[678](?=[ ,])) ?[NPQR]?[ ,:;/-]{0,3})?/,
+  /(?:[EX] ?[:=.]? ?)?0?([1-8]\d\d,?\d{3}(?:\.\d+)?)(?!\d)/,
   /(?: ?m)?(?: ?E)?[ ,;/-]{0,3}(?:UTM )?/,
-  /(?:[NY] ?[:=.]? ?)?(\d{7}(?:\.\d+)?)(?!\d)/,
+  /(?:[NY] ?[:=.]? ?)?((?:\d{7}|\d,\d{3},\d{3})(?:\.\d+)?)(?!\d)/,
 );
 
-const BETWEEN_DEGREES = /[ ,;/&]{0,3}(?:(?:E|lon|lng|long|longitude|ลอง|ลองจิจูด|ลองติจูด) ?[:=.]? ?)?/;
-const DECIMAL = pattern(
-  START,
-  /(\d{1,3}\.(\d+))(?!\d)/,
-  // Looking ahead leaves the second number free to start a pair, as after a time: "14.30 18.19393, 98.58770".
-  new RegExp(`(?=((?: ?°)?(?: ?[NE])?${BETWEEN_DEGREES.source})(\\d{1,3}\\.(\\d+))(?!\\.?\\d))`),
-);
+const BETWEEN_DEGREES = /[ ,;/&]{0,3}(?:(?:[NE]|lon|lng|long|longitude|ลอง|ลองจิจูด|ลองติจูด) ?[:=.]? ?)?/;
+const NOT_WEST = /(?![° ]{0,3}W\b)/;
+const DEGREES = /(\d{1,3}\.(\d+))(?!\.?\d)/;
+const DECIMAL = pattern(START, DEGREES, /(?: ?°)?(?: ?[NE])?/, BETWEEN_DEGREES, DEGREES, NOT_WEST);
 
-const ANGLE =
-  /0?(\d{1,3}) ?(?:°|องศา) ?([0-5]?\d(?:\.\d+)?) ?(?:'|ลิปดา)(?: ?([0-5]?\d(?:\.\d+)?)(?!\d) ?(?:"|''|ฟิลิปดา|พิลิปดา)?)?/;
+const ANGLE = pattern(
+  /(\d{1,3}) ?(?:°|องศา) ?([0-5]?\d(?:\.\d+)?) ?(?:'|ลิปดา)/,
+  /(?: ?([0-5]?\d(?:\.\d+)?)(?!\d) ?(?:"|''|[ฟพ]ิลิปดา)?)?/,
+);
 const SEXAGESIMAL = pattern(START, ANGLE, /(?: ?(?:N|เหนือ))?/, BETWEEN_DEGREES, ANGLE);
 
 function readUtm([, zone, easting, northing]: string[]): LatLon | undefined {
   const point = fromUtm({
     zone: zone ? Number(zone) : ZONE_OF_THE_NORTH,
-    easting: Number(easting),
-    northing: Number(northing),
+    easting: Number(easting!.replace(/,/g, '')),
+    northing: Number(northing!.replace(/,/g, '')),
   });
   return zone || bboxContains(NORTH_BBOX, point) ? point : undefined;
 }
 
-function readDecimal([, first, firstDecimals, between, second, secondDecimals]: string[]):
-  LatLon | undefined {
+function readDecimal([written, first, firstDecimals, second, secondDecimals]: string[]): LatLon | undefined {
   const decimals = [firstDecimals!.length, secondDecimals!.length];
-  // "18.30 100.5" is a time and an area in rai far more often than a place.
-  const isPlace = Math.max(...decimals) >= 3 || (Math.min(...decimals) === 2 && between!.trim() !== '');
-  if (!isPlace) return undefined;
+  const [fewest, most] = [Math.min(...decimals), Math.max(...decimals)];
+  // "18.30 100.50" is a time and an area in rai, so short numbers need more than a space to make a pair.
+  const isMarked = /[^\d. ]/.test(written!);
+  if (fewest < 3 && !(isMarked && (fewest === 2 || most >= 3))) return undefined;
   // Here a longitude is always the larger, so either order can be read.
   const pair = [Number(first), Number(second)];
   return { lat: Math.min(...pair), lon: Math.max(...pair) };
@@ -82,11 +81,14 @@ export function findCoordinates(text: string): LatLon[] {
   const clean = tidy(text);
   const found: { at: number; point: LatLon }[] = [];
   for (const [notation, read] of NOTATIONS) {
-    for (const match of clean.matchAll(notation)) {
+    for (let match = notation.exec(clean); match; match = notation.exec(clean)) {
       const point = read(match);
-      if (!point || !bboxContains(AROUND_THAILAND, point)) continue;
-      if (found.some((other) => distanceM(other.point, point) < SAME_PLACE_M)) continue;
-      found.push({ at: match.index, point });
+      if (!point || !bboxContains(AROUND_THAILAND, point)) {
+        // The second number may yet start a place, as after a time: "14.30 18.19393, 98.58770".
+        if (notation === DECIMAL) notation.lastIndex = match.index + match[1]!.length;
+      } else if (found.every((other) => distanceM(other.point, point) >= SAME_PLACE_M)) {
+        found.push({ at: match.index, point });
+      }
     }
   }
   return found.sort((a, b) => a.at - b.at).map(({ point }) => point);

@@ -3,6 +3,7 @@ import { AREA_LEVELS, type Area, type AreaLevel } from '../areas/model';
 import { inChunks, type Work } from '../work/slices';
 import type { HotspotColumns, Rows } from './columns';
 import type { RoundCoverage } from './freshness';
+import { passesOf } from './passes';
 import type { Places } from './places';
 import { ROUNDS_PER_DAY } from './rounds';
 import { applyLens, type Lens } from './select';
@@ -25,12 +26,18 @@ export function levelBelow(area: Area | null): AreaLevel {
   return area ? (AREA_LEVELS[AREA_LEVELS.indexOf(area.level) + 1] ?? area.level) : 'province';
 }
 
+interface Counts {
+  /** The satellites that have any row. */
+  satellites: number[];
+  within(area: Area): number;
+}
+
 function* countByArea(
   columns: HotspotColumns,
   rows: Rows,
   { areas, index }: Places,
   lens: Lens,
-): Work<{ total: number; within: (area: Area) => number }> {
+): Work<Counts> {
   const shown = yield* applyLens(columns, rows, lens);
   // before[n] ends as the number of rows placed before area n, those OUTSIDE included.
   const before = new Uint32Array(areas.all.length + 1);
@@ -38,14 +45,18 @@ function* countByArea(
     for (let at = from; at < to; at++) before[index[shown[at]!]! + 1]!++;
   });
   for (let at = 1; at < before.length; at++) before[at]! += before[at - 1]!;
-  return { total: shown.length, within: (area) => before[area.end]! - before[area.index]! };
+  return {
+    satellites: passesOf(columns, shown).map(({ satellite }) => satellite),
+    within: (area) => before[area.end]! - before[area.index]!,
+  };
 }
 
-/** A satellite's outage, or a round that has not arrived yet, must not read as fires going out. */
-function comparable(now: RoundCoverage, before: RoundCoverage, rowsNow: number): boolean {
-  const hasData = ({ coverage }: RoundCoverage): boolean => coverage === 'complete' || coverage === 'partial';
-  const arrived = hasData(now) || (now.coverage === 'arriving' && rowsNow > 0);
-  return arrived && hasData(before) && now.missing.join() === before.missing.join();
+/** An outage, or a satellite whose rows are yet to arrive, must not read as fires going out. */
+function comparable(now: RoundCoverage & Counts, before: RoundCoverage & Counts): boolean {
+  const settled = ({ coverage }: RoundCoverage): boolean => coverage === 'complete' || coverage === 'partial';
+  const allIn = before.satellites.every((satellite) => now.satellites.includes(satellite));
+  const arrived = settled(now) || (now.coverage === 'arriving' && allIn);
+  return arrived && settled(before) && now.missing.join() === before.missing.join();
 }
 
 /** Largest first. An area with no hotspot is left out, unless it had some a day before. */
@@ -58,16 +69,14 @@ export function* rankAreas(
   const counts = yield* countByArea(columns, rows, places, lens);
   const now = rounds.find(({ round }) => round === lens.round);
   const before = now && rounds.find(({ round }) => round === now.round - ROUNDS_PER_DAY);
-  const earlier =
-    before && comparable(now, before, counts.total)
-      ? yield* countByArea(columns, rows, places, { ...lens, round: before.round })
-      : null;
+  const earlier = before && (yield* countByArea(columns, rows, places, { ...lens, round: before.round }));
+  const isFair = earlier && comparable({ ...now, ...counts }, { ...before, ...earlier });
 
   return places.areas.all
     .filter((area) => area.level === level)
     .map((area) => {
       const count = counts.within(area);
-      return { area, count, change: earlier && count - earlier.within(area) };
+      return { area, count, change: isFair ? count - earlier.within(area) : null };
     })
     .filter(({ count, change }) => count > 0 || change)
     .sort((a, b) => b.count - a.count || a.area.index - b.area.index);
