@@ -48,6 +48,8 @@ export interface ChatState {
   connection: Connection;
   /** `threads` and `crews` have come from the device or from the server, so that empty means empty. */
   listed: boolean;
+  /** They have been fetched since the socket opened, so they are live. */
+  current: boolean;
   /** Why they could not be refreshed. The engine tries again by itself. */
   listFailure: FailureCode | null;
   /** By thread id, like the next three. A member has one. */
