@@ -1,3 +1,38 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+// Chat, photos and the team list on PostgreSQL.
+import fp from 'fastify-plugin';
+import { createPhotoStore } from '../photos/store';
+import { sweepPhotos } from '../photos/sweep';
+import { listTeam, startTeamFeed } from '../team/members';
+import { chatApi } from './api';
+import { createDelivery } from './delivery';
+import { createHub } from './hub';
+import { startRelay } from './relay';
+import { listThreads, memberOfThread, readHistory } from './threads';
+import { createWriter } from './writer';
 
-export const chat: FastifyPluginAsyncZod = async () => {};
+export const chat = fp(async (app) => {
+  const { db } = app;
+  const hub = createHub();
+  const delivery = createDelivery(db, hub);
+  const writer = createWriter(app, delivery);
+  await startRelay(app, { hub, delivery, ownWrite: writer.turn });
+  startTeamFeed(app, hub);
+
+  await app.register(chatApi, {
+    hub,
+    writer,
+    reader: {
+      threads: (memberIds) => listThreads(db, memberIds),
+      memberOf: (threadId) => memberOfThread(db, threadId),
+      history: (threadId, query) => readHistory(db, threadId, query),
+    },
+    photos: await createPhotoStore(app),
+    listTeam: () => listTeam(db),
+  });
+  await app.jobs.add({
+    name: 'sweep-photos',
+    cron: '17 * * * *',
+    limitSeconds: 1800,
+    run: () => sweepPhotos(app),
+  });
+});
