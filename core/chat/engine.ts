@@ -5,9 +5,9 @@ import { createCache } from './cache';
 import { createContext } from './context';
 import { createConversations } from './conversations';
 import { restoreDrafts, setDraft } from './drafts';
+import { watchIncoming } from './incoming';
 import { createLink } from './link';
 import { createLists } from './lists';
-import { unreadFor } from './marks';
 import { createOutbox } from './outbox';
 import type { ChatPorts } from './ports';
 import type { ChatEngine, ChatState } from './types';
@@ -20,7 +20,6 @@ export function createChatEngine(ports: ChatPorts): ChatEngine {
   const lists = createLists(context, cache);
   const conversations = createConversations(context, cache, link);
   const outbox = createOutbox(context, link, conversations.viewing);
-  const incomingListeners = new Set<(message: Message) => void>();
 
   function onOpen(): void {
     lists.refresh();
@@ -58,16 +57,6 @@ export function createChatEngine(ports: ChatPorts): ChatEngine {
     }
   }
 
-  function announceIncoming({ threads }: ChatState, before: ChatState): void {
-    if (!before.listed || threads === before.threads) return;
-    for (const thread of Object.values(threads)) {
-      const { id, lastSeq, lastMessage } = thread;
-      if (lastSeq <= (before.threads[id]?.lastSeq ?? 0) || unreadFor(user.role, thread) === 0) continue;
-      if (lastMessage && lastMessage.senderRole !== user.role)
-        incomingListeners.forEach((hear) => hear(lastMessage));
-    }
-  }
-
   async function restore(): Promise<void> {
     await Promise.all([lists.restore(), outbox.restore(), restoreDrafts(context)]);
     await conversations.restored();
@@ -75,15 +64,11 @@ export function createChatEngine(ports: ChatPorts): ChatEngine {
   }
 
   store.subscribe(settleFromHistory);
-  store.subscribe(announceIncoming);
   return {
     getState: store.getState,
     getInitialState: store.getInitialState,
     subscribe: store.subscribe,
-    onIncoming(listener) {
-      incomingListeners.add(listener);
-      return () => void incomingListeners.delete(listener);
-    },
+    onIncoming: watchIncoming(context),
     start: () => void restore().then(link.connect),
     stop: context.stop,
     wake() {

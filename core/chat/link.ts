@@ -6,9 +6,10 @@ import { parseJson } from './json';
 import type { ChatSocket } from './ports';
 import { backoffMs } from './task';
 
-export const IDLE_PING_MS = 25 * SECOND;
+const IDLE_PING_MS = 25 * SECOND;
 /** For a handshake, and for any answer to a frame. */
-export const ANSWER_PATIENCE_MS = 15 * SECOND;
+const ANSWER_PATIENCE_MS = 15 * SECOND;
+const QUICK_HANDSHAKE_MS = 2 * SECOND;
 
 export interface Link {
   /** Connects now, unless a socket is open or opening. */
@@ -33,6 +34,7 @@ export function createLink(context: Context, { onOpen, onEvent, onDrop }: LinkLi
   let awaitingAnswer = false;
   let checkingSignIn = false;
   let failures = 0;
+  let begunAt = 0;
 
   function close(): void {
     const closed = socket;
@@ -92,6 +94,7 @@ export function createLink(context: Context, { onOpen, onEvent, onDrop }: LinkLi
     if (socket || context.isStopped() || !store.getState().restored) return;
     const own = context.openSocket();
     socket = own;
+    begunAt = context.now();
     timer.set(ANSWER_PATIENCE_MS, drop);
     own.addEventListener('open', () => own === socket && opened());
     own.addEventListener('message', ({ data }) => own === socket && received(data));
@@ -108,7 +111,7 @@ export function createLink(context: Context, { onOpen, onEvent, onDrop }: LinkLi
     wake() {
       if (isOnline()) return send({ type: 'ping' });
       // A handshake begun with no network may hang long after the network is back.
-      if (store.getState().connection === 'offline') close();
+      if (failures > 0 || context.now() - begunAt > QUICK_HANDSHAKE_MS) close();
       failures = 0;
       connect();
     },

@@ -9,7 +9,7 @@ import { cleanText, textProblem } from './text';
 import type { ChatEngine } from './types';
 import { createUploads, needsUpload } from './uploads';
 
-export const RESEND_PAUSE_MS = 15 * SECOND;
+const RESEND_PAUSE_MS = 15 * SECOND;
 const PASSING_REFUSALS: ErrorCode[] = ['unauthenticated', 'rate_limited', 'server_error', 'unavailable'];
 
 export interface Outbox extends Pick<ChatEngine, 'send' | 'retry' | 'discard'> {

@@ -4,7 +4,7 @@ import { SECOND } from '../time/units';
 import type { Context } from './context';
 
 const FIRST_BACKOFF_MS = SECOND;
-export const MAX_BACKOFF_MS = 20 * SECOND;
+const MAX_BACKOFF_MS = 20 * SECOND;
 
 /** Doubles with each failure, and is spread out so that phones which lost the server together return apart. */
 export function backoffMs(failures: number, random: () => number): number {

@@ -31,6 +31,9 @@ export function needsUpload({ record }: Entry): boolean {
 
 export function createUploads(context: Context, queue: Queue, onUploaded: () => void): Uploads {
   let current: Entry | undefined;
+  let failingSince: number | undefined;
+  /** A photo that failed for some other reason than the link lets the rest go first. */
+  let suspect: Entry | undefined;
 
   const due = (): Entry[] => queue.waiting().filter((entry) => needsUpload(entry) && !entry.shown.resendAt);
 
@@ -39,11 +42,15 @@ export function createUploads(context: Context, queue: Queue, onUploaded: () => 
     for (const entry of due()) queue.startClock(entry, ACK_PATIENCE_MS + extraMs);
   }
 
-  function stopCounting(): void {
-    for (const entry of due()) if (entry.shown.status === 'sending') queue.startClock(entry);
+  function countFrom(time: number): void {
+    for (const entry of due().filter(({ shown }) => shown.status === 'sending')) {
+      const spentMs = context.now() - Math.max(time, entry.record.writtenAt);
+      queue.startClock(entry, Math.max(ACK_PATIENCE_MS - spentMs, 0));
+    }
   }
 
   async function upload(entry: Entry, signal: AbortSignal): Promise<void> {
+    if (entry.shown.status === 'failed') queue.startClock(entry);
     const data = await context.photos.formData(entry.record.clientId);
     if (!data) return queue.amend(entry, { refusal: 'photo_not_found' });
 
@@ -63,6 +70,7 @@ export function createUploads(context: Context, queue: Queue, onUploaded: () => 
       },
     });
     if (signal.aborted) return;
+    failingSince = undefined;
     noteMovement(0);
     queue.show(entry, { progress: 1 });
     queue.amend(entry, { photoId });
@@ -71,17 +79,19 @@ export function createUploads(context: Context, queue: Queue, onUploaded: () => 
 
   function failed(entry: Entry, code: FailureCode): void {
     const refusal = FINAL_REFUSALS.find((final) => final === code);
-    if (entry.shown.progress === 1) stopCounting();
     current = undefined;
     queue.show(entry, { progress: 0 });
-    if (!refusal) return;
-    queue.amend(entry, { refusal });
-    task.hurry();
+    if (refusal) {
+      queue.amend(entry, { refusal });
+      return task.hurry();
+    }
+    if (code !== 'offline' && code !== 'timeout') suspect = entry;
+    countFrom((failingSince ??= context.now()));
   }
 
   const task = createTask(context, {
     next(signal) {
-      current = context.isOnline() ? due()[0] : undefined;
+      current = context.isOnline() ? (due().find((entry) => entry !== suspect) ?? due()[0]) : undefined;
       return current && upload(current, signal);
     },
     onFailure: (code) => current && failed(current, code),
@@ -89,7 +99,12 @@ export function createUploads(context: Context, queue: Queue, onUploaded: () => 
 
   return {
     hurry: task.hurry,
-    abandon: (entry) => void (entry === current && task.restart()),
-    stopCounting: () => void (current?.shown.progress === 1 && stopCounting()),
+    abandon(entry) {
+      failingSince = undefined;
+      if (entry === current) task.restart();
+    },
+    stopCounting() {
+      if (current?.shown.progress === 1) countFrom(context.now());
+    },
   };
 }
