@@ -1,1 +1,8 @@
-export { MapScreen as default } from '../ui/map/MapScreen';
+import type { ReactNode } from 'react';
+import { MapScreen } from '../ui/map/MapScreen';
+import { useSharedLink } from '../ui/map/useSharedLink';
+
+export default function MapRoute(): ReactNode {
+  useSharedLink();
+  return <MapScreen />;
+}

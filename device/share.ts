@@ -16,9 +16,11 @@ export function linkOrigin(apiUrl: string): string {
 }
 
 /** Resolves to whether a share sheet opened. What the user then does with it is theirs to know. */
-export async function shareText(text: string): Promise<boolean> {
-  await Share.share({ message: text });
-  return true;
+export function shareText(text: string): Promise<boolean> {
+  return Share.share({ message: text }).then(
+    () => true,
+    () => false,
+  );
 }
 
 export async function shareFile({ name, mimeType, fill }: OutgoingFile): Promise<void> {

@@ -118,7 +118,8 @@ export function createMapState(base: BaseServices): MapState {
           if (!result || result === before.result) return;
           restage();
           // With the disk full, the next start shows the result before this one, with its own load time.
-          if (!result.answers.every(({ restored }) => restored)) keepFile(RESULT_FILE, packResult(result)).catch(() => {});
+          if (!result.answers.every(({ restored }) => restored))
+            keepFile(RESULT_FILE, packResult(result)).catch(() => {});
         }),
         areas.subscribe(restage),
         stage.subscribe(() => frameShownArea()),

@@ -1,6 +1,11 @@
 // What the scene on screen allows the app to say just now. Every count, banner and chart is worded from this.
 import { ApiError } from '@faodoi/core/api/ApiError';
-import { judgeResult, type HeldAnswer, type RoundCoverage, type Verdict } from '@faodoi/core/hotspots/freshness';
+import {
+  judgeResult,
+  type HeldAnswer,
+  type RoundCoverage,
+  type Verdict,
+} from '@faodoi/core/hotspots/freshness';
 import { roundKind } from '@faodoi/core/hotspots/rounds';
 import type { Lens } from '@faodoi/core/hotspots/select';
 import { vouchesForZero } from '@faodoi/core/hotspots/shareCautions';
@@ -38,7 +43,10 @@ export interface Reading extends Pick<Circumstances, 'scene' | 'lens' | 'now'> {
 
 function heldAnswers({ answers, failed }: Scene, cutOff: boolean): HeldAnswer[] {
   return answers.map(({ satellite, freshness, confirmedAt, restored }) => ({
-    freshness: failed.includes(satellite) && freshness.state === 'current' ? { ...freshness, state: 'unavailable' } : freshness,
+    freshness:
+      failed.includes(satellite) && freshness.state === 'current'
+        ? { ...freshness, state: 'unavailable' }
+        : freshness,
     confirmedAt,
     // A result that cannot be refreshed is old from that moment.
     restored: restored || cutOff,
@@ -55,7 +63,9 @@ export function readScene({ scene, wanted, lens: chosen, online, failure, now }:
 
   // Under the night filter an afternoon is left out, not free of fire.
   const leftOut = { D: 'morning', N: 'afternoon', BOTH: null }[query.dayNight];
-  const rounds = verdict.rounds.filter(({ round }) => roundKind(round) !== leftOut || countOf(tally, { round }) > 0);
+  const rounds = verdict.rounds.filter(
+    ({ round }) => roundKind(round) !== leftOut || countOf(tally, { round }) > 0,
+  );
 
   const zeroIsReal = (lens: Lens): boolean =>
     verdict.maySayNoHotspots &&

@@ -35,9 +35,11 @@ function* buildScene(result: Result, areas: Areas | null, earlier: Scene | null)
   const { query } = result;
   const answers = result.answers.filter(({ satellite }) => satellitesOf(query).includes(satellite));
   const parts = answers.map(({ columns }) => columns);
-  const sameRows = earlier?.answers.length === parts.length && earlier.answers.every((old) => parts.includes(old.columns));
+  const sameRows =
+    earlier?.answers.length === parts.length && earlier.answers.every((old) => parts.includes(old.columns));
   const samePlaces = sameRows && (earlier.places?.areas ?? null) === areas;
-  const sameChoice = sameRows && earlier.query.dayNight === query.dayNight && earlier.query.areaId === query.areaId;
+  const sameChoice =
+    sameRows && earlier.query.dayNight === query.dayNight && earlier.query.areaId === query.areaId;
   if (samePlaces && sameChoice) return { ...earlier, ...result, answers };
 
   const columns = sameRows ? earlier.columns : yield* mergeHotspots(parts);
@@ -47,7 +49,9 @@ function* buildScene(result: Result, areas: Areas | null, earlier: Scene | null)
   const rows = yield* selectRows(columns, places, choice);
   const dots = sameChoice && !query.areaId ? earlier.dots : yield* dotsJson(columns, rows);
   const tally = yield* tallyRows(columns, rows, places);
-  const justOutside = places ? yield* tallyRows(columns, yield* rowsJustOutside(columns, places, choice), places) : [];
+  const justOutside = places
+    ? yield* tallyRows(columns, yield* rowsJustOutside(columns, places, choice), places)
+    : [];
   return { ...result, answers, area, columns, places, rows, dots, tally, justOutside };
 }
 

@@ -48,7 +48,8 @@ function find(scene: Scene, lens: Lens, { hotspotId, spot }: Focus): Found | nul
   if (row === undefined) return null;
   const stack = rowsDrawnAt(scene, lens, spot);
   const at = stack.indexOf(row);
-  const beside = (step: number): Hotspot => hotspotAt(columns, stack[(at + step + stack.length) % stack.length]!);
+  const beside = (step: number): Hotspot =>
+    hotspotAt(columns, stack[(at + step + stack.length) % stack.length]!);
   return {
     hotspot: hotspotAt(columns, row),
     sightings: seenNearby(columns, row),

@@ -31,7 +31,6 @@ const en = {
   gaps_other: 'No data from {{satellites}} for {{count}} rounds',
   justOutside: '{{n}} more within {{distance}} outside this area',
   onlyOutside: '{{n}} within {{distance}} outside this area',
-  shareFailed: 'Could not share. Try again',
 };
 
 const th: typeof en = {
@@ -67,7 +66,6 @@ const th: typeof en = {
   gaps_other: 'ขาดข้อมูล {{satellites}} {{count}} รอบ',
   justOutside: 'มีอีก {{n}} จุดในระยะ {{distance}} นอกเขตพื้นที่นี้',
   onlyOutside: 'มี {{n}} จุดในระยะ {{distance}} นอกเขตพื้นที่นี้',
-  shareFailed: 'แชร์ไม่สำเร็จ ลองอีกครั้ง',
 };
 
 export const map = { en, th };
