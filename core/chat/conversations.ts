@@ -62,7 +62,7 @@ export function createConversations(context: Context, cache: Cache, link: Pick<L
     }
   }
 
-  store.subscribe((state, before) => {
+  store.follow((state, before) => {
     if (state.connection !== before.connection) sentMark = 0;
     if (state.threads !== before.threads) followThreads(state, before);
     if (state.current && !before.current) void forgetUnlisted();

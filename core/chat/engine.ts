@@ -63,7 +63,7 @@ export function createChatEngine(ports: ChatPorts): ChatEngine {
     store.set({ restored: true });
   }
 
-  store.subscribe(settleFromHistory);
+  store.follow(settleFromHistory);
   return {
     getState: store.getState,
     getInitialState: store.getInitialState,

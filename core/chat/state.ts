@@ -14,16 +14,20 @@ const INITIAL_STATE: ChatState = {
   outbox: [],
 };
 
+type Listener = (state: ChatState, before: ChatState) => void;
+
 export interface StateStore extends Pick<ChatEngine, 'getState' | 'getInitialState' | 'subscribe'> {
   set(change: Partial<ChatState>): void;
   /** Subscribers see everything that `work` sets as one change. */
   together(work: () => void): void;
+  /** For the engine's own parts. Subscribers see a change only after these have added theirs. */
+  follow(listener: Listener): void;
 }
 
 export function createStateStore(): StateStore {
-  const listeners = new Set<(state: ChatState, before: ChatState) => void>();
+  const parts = { listeners: new Set<Listener>(), seen: INITIAL_STATE };
+  const subscribers = { listeners: new Set<Listener>(), seen: INITIAL_STATE };
   let state = INITIAL_STATE;
-  let announced = state;
   let holding = false;
 
   function together(work: () => void): void {
@@ -31,11 +35,12 @@ export function createStateStore(): StateStore {
     holding = true;
     try {
       work();
-      // What a subscriber sets in turn is announced next, so that every subscriber sees the changes in order.
-      while (announced !== state) {
-        const before = announced;
-        announced = state;
-        for (const listener of listeners) listener(announced, before);
+      // What a listener sets in turn is announced next, so that every listener sees the changes in order.
+      while (subscribers.seen !== state) {
+        const audience = parts.seen === state ? subscribers : parts;
+        const before = audience.seen;
+        audience.seen = state;
+        for (const listener of audience.listeners) listener(audience.seen, before);
       }
     } finally {
       holding = false;
@@ -46,9 +51,10 @@ export function createStateStore(): StateStore {
     getState: () => state,
     getInitialState: () => INITIAL_STATE,
     subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      subscribers.listeners.add(listener);
+      return () => void subscribers.listeners.delete(listener);
     },
+    follow: (listener) => void parts.listeners.add(listener),
     set: (change) => together(() => (state = { ...state, ...change })),
     together,
   };
