@@ -90,7 +90,12 @@ export function judgeResult(
 
   const rounds = roundsOfPeriod(since, asOf).map((round): RoundCoverage => {
     const phase = roundPhase(round, asOf);
-    if (phase !== 'settled') return { round, coverage: phase, missing: [] };
+    if (phase !== 'settled') {
+      const nothingWillCome = working.length === 0;
+      return nothingWillCome
+        ? { round, coverage: 'missing', missing: [...asked] }
+        : { round, coverage: phase, missing: [] };
+    }
     const missing = needed
       .map(({ satellite }) => satellite)
       .filter((satellite) => lacksRound(answerOf(satellite), round, asOf));

@@ -39,6 +39,7 @@ export function createFirmsClient(
       );
       return { status: response.status, text: await response.text() };
     } catch (error) {
+      if (stopping.aborted) throw new FirmsError('The server is stopping');
       if (overdue.signal.aborted) throw new FirmsError('FIRMS did not answer in time');
       const { name, cause } = error as Error & { cause?: NodeJS.ErrnoException };
       throw new FirmsError(`The connection to FIRMS failed (${cause?.code ?? name})`);

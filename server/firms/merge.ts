@@ -59,7 +59,11 @@ export async function mergeAnswer(
   isClean: boolean,
 ): Promise<boolean> {
   if (rows.length === 0) return false;
-  await stage(transaction, rows);
+  // Of two rows with one id, the first is kept, and that should be the final one.
+  await stage(
+    transaction,
+    rows.toSorted((a, b) => Number(a.isEarly) - Number(b.isEarly)),
+  );
   const written = await addAndRevise.execute(transaction);
   if (!isClean) return Boolean(written.numAffectedRows);
 
