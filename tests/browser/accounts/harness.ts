@@ -1,0 +1,39 @@
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { launchBrowser, openDevice } from '../../support/browser';
+import { WEB_DIR } from '../../support/exportWebApp';
+import { createServer } from '../../support/server';
+
+export const ON_THE_RIDGE = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 18.19393, longitude: 98.5877, accuracy: 12 },
+};
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export async function confirm(page: Page, opener: string, answer: string) {
+  await button(page, opener).click();
+  await page.getByRole('dialog').getByRole('button', { name: answer }).click();
+}
+
+/** The real server and a browser for one test file. A page that throws fails its test. */
+export async function accountSite() {
+  const [server, browser] = await Promise.all([createServer({ webDir: WEB_DIR }), launchBrowser()]);
+  const url = await server.listen();
+  afterAll(() => browser.close().finally(server.close));
+  return {
+    app: server.app,
+    async newDevice(options?: BrowserContextOptions) {
+      const device = await openDevice(browser, url, options);
+      onTestFinished(async () => {
+        await device.context.close();
+        expect(device.crashes).toEqual([]);
+      });
+      return device;
+    },
+    reportsOf: ({ userId }: { userId: string }) =>
+      server.app.db.selectFrom('location_reports').selectAll().where('user_id', '=', userId).orderBy('received_at').execute(),
+  };
+}
