@@ -10,7 +10,9 @@ import { Banner } from '../Banner';
 export function LocationBanner({ inProfile }: { inProfile?: boolean }): ReactNode {
   const { t } = useWords();
   const { location } = useServices().session;
-  const { problem } = useStore(location);
+  const { sending, problem } = useStore(location);
+  // A first fix is slow, and a member who pockets the phone meanwhile would send nothing.
+  if (sending && !inProfile) return <Banner floating tone="info" text={t('account.sendingLocation')} />;
   if (!problem) return null;
 
   const noFix = problem.cause !== 'request';

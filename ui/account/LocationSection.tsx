@@ -3,7 +3,7 @@ import { formatDegrees } from '@faodoi/core/coordinates/format';
 import { formatCount } from '@faodoi/core/i18n/digits';
 import { formatAge } from '@faodoi/core/time/age';
 import { formatTime } from '@faodoi/core/time/format';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,7 +44,7 @@ export function LocationSection({ lastLocation }: { lastLocation: LocationReport
       <LocationBanner inProfile />
       <Button
         kind="main"
-        glyph={NavigationArrowIcon}
+        glyph={MapPinIcon}
         label={t(sending ? 'account.sendingLocation' : 'account.sendLocation')}
         busy={sending}
         onPress={() => void location.send('manual')}

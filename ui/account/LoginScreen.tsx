@@ -9,7 +9,7 @@ import { useWords } from '../../state/hooks';
 import { useServices } from '../../state/services';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { Card, Hairline } from '../Card';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { CredentialFields } from './fields';
@@ -38,8 +38,10 @@ export function LoginScreen(): ReactNode {
         <RequestBanner error={attempt.error} onRetry={submit} />
         <Button kind="main" label={t('account.logIn')} busy={attempt.busy} onPress={submit} />
         <Text variant="note">{t('account.logInLocation')}</Text>
+        <Hairline />
+        <Text variant="note">{t('account.forgotPassword')}</Text>
       </Card>
-      <Section label={t('account.noAccount')} footnote={t('account.forgotPassword')}>
+      <Section label={t('account.noAccount')}>
         <Button label={t('account.register')} onPress={() => router.navigate('/register')} />
       </Section>
     </SignInFrame>

@@ -32,7 +32,7 @@ const en = {
   locationSent: 'Location sent',
   locationNotSent: 'Location not sent',
   noFix: {
-    denied: 'Allow location in your device’s settings.',
+    denied: 'Allow Faodoi to use location in your settings.',
     unavailable: 'No position found. Turn on location, and move under open sky.',
   },
   thenFromProfile: 'Then send it from Profile.',
@@ -102,7 +102,7 @@ const th: typeof en = {
   locationSent: 'ส่งตำแหน่งแล้ว',
   locationNotSent: 'ยังไม่ได้ส่งตำแหน่ง',
   noFix: {
-    denied: 'กรุณาอนุญาตให้ใช้ตำแหน่งในการตั้งค่าของเครื่อง',
+    denied: 'กรุณาอนุญาตให้เฝ้าดอยใช้ตำแหน่งในการตั้งค่า',
     unavailable: 'หาตำแหน่งไม่พบ กรุณาเปิดบริการตำแหน่งและออกไปที่โล่ง',
   },
   thenFromProfile: 'แล้วกดส่งที่หน้าโปรไฟล์',
