@@ -10,7 +10,9 @@ test('a Thai crew registers by keyboard, told beside each field what is wrong', 
   await createMember(app, { username: 'hot1' });
   const { page } = await newDevice({ ...ON_THE_RIDGE, locale: 'th-TH' });
   const noteBeside = (label: string) =>
-    field(page, label).evaluate((input) => document.getElementById(input.getAttribute('aria-describedby')!)?.textContent);
+    field(page, label).evaluate(
+      (input) => document.getElementById(input.getAttribute('aria-describedby')!)?.textContent,
+    );
   await page.goto('/login');
   await button(page, 'สมัครสมาชิก').click();
   await page.waitForURL('/register');
@@ -18,8 +20,16 @@ test('a Thai crew registers by keyboard, told beside each field what is wrong', 
   await shown(page, 'ต้องยินยอมให้แชร์ตำแหน่ง');
   expect(await noteBeside('เบอร์โทรศัพท์')).toBe('กรุณากรอกเบอร์โทรศัพท์ให้ครบ เช่น 081 234 5678');
 
-  await field(page, 'ชื่อ-นามสกุล').and(page.locator(':focus')).waitFor();
-  await page.keyboard.type('ชุดฮอด ๒\nสถานีฮอด\n+๖๖ ๘๑-๒๓๔-๕๖๗๘\n Hot๑ \nลำปางลำพูน');
+  for (const [label, text] of [
+    ['ชื่อ-นามสกุล', 'ชุดฮอด ๒'],
+    ['ชุดปฏิบัติการหรือหน่วยงาน', 'สถานีฮอด'],
+    ['เบอร์โทรศัพท์', '+๖๖ ๘๑-๒๓๔-๕๖๗๘'],
+    ['ชื่อผู้ใช้', ' Hot๑ '],
+    ['รหัสผ่าน', 'ลำปางลำพูน'],
+  ]) {
+    await field(page, label).and(page.locator(':focus')).waitFor();
+    await page.keyboard.type(`${text}\n`);
+  }
   await page.getByRole('checkbox').press('Space');
   await button(page, 'สมัครสมาชิก').press('Enter');
   await expect.poll(() => noteBeside('ชื่อผู้ใช้')).toContain('ชื่อผู้ใช้นี้มีคนใช้แล้ว');
@@ -28,7 +38,11 @@ test('a Thai crew registers by keyboard, told beside each field what is wrong', 
   await button(page, 'สมัครสมาชิก').click();
   await shown(page, 'ส่งตำแหน่งแล้ว');
   await page.waitForURL('/');
-  expect(await findByUsername(app.db, 'hot2')).toMatchObject({ full_name: 'ชุดฮอด ๒', unit: 'สถานีฮอด', phone: '0812345678' });
+  expect(await findByUsername(app.db, 'hot2')).toMatchObject({
+    full_name: 'ชุดฮอด ๒',
+    unit: 'สถานีฮอด',
+    phone: '0812345678',
+  });
 });
 
 test('Login tells a wrong password, no connection and a slow one apart, and keeps what was typed', async () => {
@@ -71,7 +85,10 @@ test('a profile edit survives a failed save and a slip of the back button, and u
   await context.setOffline(false);
   await button(page, 'Retry').click();
   await shown(page, /^Saved$/);
-  expect(await findByUsername(app.db, member.username)).toMatchObject({ phone: '053123456', unit: 'Changed elsewhere' });
+  expect(await findByUsername(app.db, member.username)).toMatchObject({
+    phone: '053123456',
+    unit: 'Changed elsewhere',
+  });
   await expect.poll(() => field(page, 'Phone').inputValue()).toBe('053 123 456');
   expect(await button(page, 'Save changes').isDisabled()).toBe(true);
 

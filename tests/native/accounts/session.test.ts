@@ -1,0 +1,161 @@
+// The session without screens: races, kills and a failing keychain.
+import { createApi } from '@faodoi/core/api/client';
+import { HOUR, MINUTE } from '@faodoi/core/time/units';
+import { afterAll, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { createSession } from '../../../state/account/createSession';
+import { createBaseServices } from '../../../state/baseServices';
+import { registration } from '../../support/accountData';
+import { startBackend } from '../support/backend';
+import { keychain } from '../support/signIn';
+import { gps, reading, setLocationPermission } from './phone';
+
+let backend: Awaited<ReturnType<typeof startBackend>>;
+beforeAll(async () => {
+  backend = await startBackend();
+});
+afterAll(() => backend.close());
+beforeEach(() => {
+  keychain.clear();
+  setLocationPermission(true);
+});
+
+const agree = async () => true;
+const eventually = (check: () => unknown) => waitFor(check, { timeout: 30_000 });
+const callWith = (token: string | null, method: string, url: string) =>
+  createApi(backend.url).send({ method, url, headers: { Authorization: `Bearer ${token}` } });
+
+/** A start of the app, in which every user has two unsent messages. */
+async function launch() {
+  const base = createBaseServices(backend.url);
+  const session = createSession(base);
+  const remove = jest.fn(async (_userId: string) => {});
+  session.addUserData({ countUnsent: async () => 2, remove });
+  await session.restored;
+  return { ...base, session, remove };
+}
+
+async function launchSignedIn() {
+  const run = await launch();
+  const details = registration();
+  await run.session.register(details, agree);
+  await eventually(() => expect(run.session.location.getState().sending).toBe(false));
+  const { token, profile } = run.session.getState();
+  return { ...run, details, token, userId: profile!.userId };
+}
+
+async function launchExpired() {
+  const run = await launchSignedIn();
+  await callWith(run.token, 'POST', '/auth/logout');
+  await run.session.refresh();
+  await eventually(() => expect(keychain.get('faodoi.signIn')).not.toContain(run.token));
+  expect(run.remove).not.toHaveBeenCalled();
+  return { ...run, ...(await launch()) };
+}
+
+test('a background task finds the token on a locked phone, without starting anything', async () => {
+  const { userId } = await launchSignedIn();
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('faodoi.signIn', expect.any(String), {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  const { api } = await launch();
+  expect((await api.send({ url: '/me' })).data).toMatchObject({ userId });
+});
+
+test('after a 401 and a restart, the same user finds their data and is asked nothing', async () => {
+  const { session, details, remove, userId } = await launchExpired();
+  const ask = jest.fn(agree);
+  await session.logIn(details, ask);
+  expect(session.getState()).toMatchObject({ profile: { userId }, expired: null });
+  expect([ask.mock.calls, remove.mock.calls]).toEqual([[], []]);
+});
+
+test('another user is warned of unsent messages, which go only if they agree', async () => {
+  const { session, details, remove, userId } = await launchExpired();
+  const other = registration();
+  const refuse = jest.fn(async () => false);
+  await session.register(other, refuse);
+  expect(refuse.mock.calls).toEqual([[{ username: details.username, unsent: 2 }]]);
+  expect(session.getState()).toMatchObject({ token: null, expired: { userId } });
+  expect(remove).not.toHaveBeenCalled();
+
+  await session.logIn(other, agree);
+  expect(session.getState().profile?.username).toBe(other.username);
+  expect(remove.mock.calls).toEqual([[userId]]);
+});
+
+test('the data of a user who asked for deletion elsewhere goes when this phone learns of it', async () => {
+  const { session, details, token, remove, userId } = await launchSignedIn();
+  await callWith(token, 'POST', '/me/deletion-request');
+  await session.refresh();
+  await expect(session.logIn(details, agree)).rejects.toMatchObject({ code: 'deletion_pending' });
+  expect(remove.mock.calls).toEqual([[userId]]);
+});
+
+test('a removal that failed at logout is done at the next start', async () => {
+  const { session, remove, userId } = await launchSignedIn();
+  remove.mockRejectedValue(new Error('The disk is busy'));
+  await session.logOut();
+  const next = await launch();
+  next.session.start()();
+  expect(next.session.getState().token).toBeNull();
+  expect(next.remove.mock.calls).toEqual([[userId]]);
+});
+
+test('a fix that arrives after a change of user is sent for nobody', async () => {
+  const { session } = await launchSignedIn();
+  let arrive;
+  gps.getCurrentPositionAsync.mockReturnValueOnce(new Promise((resolve) => (arrive = resolve)));
+  const sending = session.location.send('manual');
+  await session.logOut();
+  await session.register(registration(), agree);
+  await eventually(() => expect(session.getState().profile?.lastLocation).not.toBeNull());
+  arrive(reading(20));
+  await sending;
+  const { data } = await callWith(session.getState().token, 'GET', '/me');
+  expect(data.lastLocation).toMatchObject({ lat: 18.19393, reason: 'login' });
+});
+
+test('without consent no fix is taken and nothing is sent', async () => {
+  const { session, api } = await launchSignedIn();
+  await session.changeProfile({ locationConsent: false });
+  setLocationPermission(true);
+  const requests = jest.spyOn(api, 'json');
+  await session.location.send('login');
+  await session.location.share({ lat: 19, lon: 99, accuracyM: 5, capturedAt: Date.now() });
+  expect(session.location.getState().problem).toMatchObject({ error: { code: 'consent_required' } });
+  expect([requests.mock.calls, gps.requestForegroundPermissionsAsync.mock.calls]).toEqual([[], []]);
+});
+
+test('on a phone whose clock is hours ahead, a position keeps its true age', async () => {
+  const { session } = await launchSignedIn();
+  const wrongTime = Date.now() + 3 * HOUR;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(wrongTime);
+  await session.location.share({ lat: 19, lon: 99, accuracyM: null, capturedAt: wrongTime - 4 * MINUTE });
+  clock.mockRestore();
+  const { capturedAt, receivedAt } = session.getState().profile!.lastLocation!;
+  expect(Date.parse(receivedAt) - Date.parse(capturedAt)).toBe(4 * MINUTE);
+});
+
+test('a keychain that cannot be read yet is left as it is', async () => {
+  const { token } = await launchSignedIn();
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  const locked = await launch();
+  locked.session.start()();
+  expect(locked.session.getState().token).toBeNull();
+  expect((await launch()).session.getState().token).toBe(token);
+});
+
+test('a damaged record opens the app signed out', async () => {
+  keychain.set('faodoi.signIn', '{"token":');
+  expect((await launch()).session.getState()).toMatchObject({ token: null, profile: null });
+});
+
+test('a keychain that cannot be written is reported, and the sign-in works until the app closes', async () => {
+  setLocationPermission(false);
+  jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error('No space left'));
+  const { toasts, api } = await launchSignedIn();
+  expect(toasts.getState().toast?.text).toMatch(/could not save your sign-in/);
+  expect((await api.send({ url: '/me' })).status).toBe(200);
+});
