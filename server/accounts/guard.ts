@@ -3,6 +3,7 @@ import type { Role } from '@faodoi/core/contract/accounts';
 import type { FastifyRequest } from 'fastify';
 import fp from 'fastify-plugin';
 import { Refusal } from '../http/Refusal';
+import type { FindUser } from './sessionLookup';
 import { digest, type SignedInUser } from './sessions';
 import type { WatchSession } from './sessionWatch';
 
@@ -21,8 +22,7 @@ declare module 'fastify' {
 }
 
 interface GuardParts {
-  /** Must reject when it cannot tell: "nobody" makes the app forget its token. */
-  findUser(tokenHash: string): Promise<SignedInUser | undefined>;
+  findUser: FindUser;
   watchSession: WatchSession;
 }
 

@@ -1,13 +1,18 @@
 import fp from 'fastify-plugin';
 import { guard } from './guard';
+import { purgeAccounts } from './purge';
 import { accountRoutes } from './routes';
-import { renewSessions } from './sessions';
+import { createSessionLookup } from './sessionLookup';
 import { createSessionWatch } from './sessionWatch';
 
 export const accounts = fp(async (app) => {
-  await app.register(guard, {
-    findUser: async (tokenHash) => (await renewSessions(app.pool, [tokenHash], app.now()))[0],
-    watchSession: createSessionWatch(app),
-  });
+  const findUser = createSessionLookup(app);
+  await app.register(guard, { findUser, watchSession: createSessionWatch(app, findUser) });
   await app.register(accountRoutes);
+  await app.jobs.add({
+    name: 'purge-accounts',
+    cron: '17 * * * *',
+    limitSeconds: 30 * 60,
+    run: (signal) => purgeAccounts(app, signal),
+  });
 });

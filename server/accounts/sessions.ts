@@ -1,7 +1,7 @@
 // Sign-in sessions. Only a token's hash is stored, so a copy of the database opens no account.
 import { createHash, randomBytes } from 'node:crypto';
 import type { Role } from '@faodoi/core/contract/accounts';
-import { DAY, HOUR } from '@faodoi/core/time/units';
+import { DAY, HOUR, SECOND } from '@faodoi/core/time/units';
 import type { Pool } from 'pg';
 import { publish } from '../db/bus';
 import type { Database } from '../db/connection';
@@ -30,7 +30,11 @@ export async function openSession(db: Database, userId: string, now: number): Pr
   return token;
 }
 
-const RENEW_SESSIONS = `
+const RENEW_SESSIONS = {
+  name: 'renew-sessions',
+  // Every signed-in request waits on this, so a connection that has gone silent must be given up.
+  query_timeout: 5 * SECOND,
+  text: `
   with live as (
     select users.id, users.role, token_hash, last_used_at
     from sessions join users on users.id = user_id
@@ -42,14 +46,14 @@ const RENEW_SESSIONS = `
       for update skip locked
     ))
   )
-  select id, role, token_hash as "tokenHash" from live`;
+  select id, role, token_hash as "tokenHash" from live`,
+};
 
 /** Returns those of the sessions that still stand, and counts them as used. One prepared statement for any number. */
 export async function renewSessions(pool: Pool, tokenHashes: string[], now: number): Promise<SignedInUser[]> {
   const times = [now - SESSION_IDLE_LIMIT_MS, now - USE_PRECISION_MS, now].map((time) => new Date(time));
   const { rows } = await pool.query<SignedInUser>({
-    name: 'renew-sessions',
-    text: RENEW_SESSIONS,
+    ...RENEW_SESSIONS,
     values: [tokenHashes, ...times],
   });
   return rows;

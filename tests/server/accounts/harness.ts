@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { bearer } from '../../support/accounts';
 import { createServer, type TestServer } from '../../support/server';
@@ -22,6 +25,13 @@ export async function accountServer() {
   const server = await createServer({ now: () => clock.time });
   afterAll(() => server.close());
   return { server, app: server.app, clock, ...callsTo(server) };
+}
+
+export async function tinyWebApp() {
+  const webDir = await mkdtemp(join(tmpdir(), 'faodoi-web-'));
+  await writeFile(join(webDir, 'index.html'), 'the app');
+  afterAll(() => rm(webDir, { recursive: true }));
+  return webDir;
 }
 
 export const refusalOf = (response: { statusCode: number; json(): { code?: string } }) => [
