@@ -1,1 +1,5 @@
 import 'expo-router/entry';
+import { defineBackgroundWork } from './device/backgroundTask';
+import { syncInBackground } from './state/chat/backgroundSync';
+
+defineBackgroundWork(syncInBackground);

@@ -3,16 +3,17 @@ export const chatSize = {
   avatar: 44,
   statusDot: 8,
   bubbleMax: 440,
-  /** A photo's bubble fits this box, and is cropped rather than drawn thinner than `photoLeast`. */
-  photoWidth: 236,
-  photoHeight: 280,
-  photoLeast: 132,
+  /** A photo's bubble crops what is wider or taller than this. */
+  photo: { width: 248, leastHeight: 120, mostHeight: 300 },
   progressBar: 4,
   previewTile: 56,
   composerMax: 144,
+  /** A list scrolled up by no more than this still follows new messages. */
+  nearNewest: 64,
   thread: 760,
-  deskList: { least: 320, most: 380 },
-  deskThread: { least: 368, most: 520 },
+  sheetHeight: 720,
+  deskList: { width: '26%', minWidth: 320, maxWidth: 420 },
+  deskThread: { width: '31%', minWidth: 360, maxWidth: 560 },
   /** From this window width, the map fits beside the list and the thread. */
   deskMapFrom: 1024,
 } as const;

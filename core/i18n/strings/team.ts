@@ -2,8 +2,6 @@ const en = {
   title: 'Team',
   crews: 'Crews',
   search: 'Search name, unit or phone',
-  showOnMap: 'Show on map',
-  layer: 'Crews: {{n}}',
   hideLayer: 'Hide crews from the map',
   noPositions: 'No crew has sent a position yet',
 
@@ -15,18 +13,20 @@ const en = {
   waitingNow: 'Waiting',
   unseenFor: 'Not seen for {{span}}',
   unseenNow: 'Not seen yet',
-  unseenAdvice: 'Nothing is pushed to their phone. Call if it is urgent',
+  unseenAdvice: 'Their phone may not ring. If it is urgent, call {{phone}}',
   minutes: '{{n}} min',
   hours: '{{n}} h',
   days: '{{n}} days',
 
-  position: 'Position {{age}}',
-  noPosition: 'No position yet',
+  lastPosition: 'Last position',
+  noPosition: 'none yet',
   showPosition: 'Show last position on the map',
-  fromControl: 'Control: {{text}}',
+  fromControl: 'Control:',
+  notSent: 'Your message was not sent',
   call: 'Call {{name}}',
   cannotCall: 'This device cannot call. The number is {{phone}}',
 
+  notLoaded: 'The team could not be loaded',
   emptyTitle: 'No crews yet',
   emptyDetail: 'A crew appears here as soon as they register in the app.',
   noMatchTitle: 'No crew matches',
@@ -39,6 +39,8 @@ const en = {
   backToList: 'Back to the team',
 
   nearestFirst: 'Nearest first, by each crew’s last reported position',
+  note: 'Add an order (optional)',
+  chooseFirst: 'Choose a crew first',
   sendTo: 'Send to {{name}}',
 };
 
@@ -46,8 +48,6 @@ const th: typeof en = {
   title: 'ทีม',
   crews: 'ชุดปฏิบัติการ',
   search: 'ค้นหาชื่อ หน่วยงาน หรือเบอร์',
-  showOnMap: 'ดูบนแผนที่',
-  layer: 'ชุดปฏิบัติการ {{n}} ชุด',
   hideLayer: 'ซ่อนชุดปฏิบัติการจากแผนที่',
   noPositions: 'ยังไม่มีชุดใดส่งตำแหน่ง',
 
@@ -59,18 +59,20 @@ const th: typeof en = {
   waitingNow: 'รอคำตอบ',
   unseenFor: 'ยังไม่อ่านมา {{span}}',
   unseenNow: 'ยังไม่อ่าน',
-  unseenAdvice: 'โทรศัพท์ของชุดอาจไม่แจ้งเตือนทันที หากเร่งด่วนให้โทร',
+  unseenAdvice: 'โทรศัพท์ของชุดอาจไม่แจ้งเตือนทันที หากเร่งด่วนให้โทร {{phone}}',
   minutes: '{{n}} นาที',
   hours: '{{n}} ชม.',
   days: '{{n}} วัน',
 
-  position: 'ตำแหน่ง {{age}}',
-  noPosition: 'ยังไม่มีตำแหน่ง',
+  lastPosition: 'ตำแหน่งล่าสุด',
+  noPosition: 'ยังไม่มี',
   showPosition: 'ดูตำแหน่งล่าสุดบนแผนที่',
-  fromControl: 'ศูนย์: {{text}}',
+  fromControl: 'ศูนย์:',
+  notSent: 'ข้อความของคุณส่งไม่สำเร็จ',
   call: 'โทรหา {{name}}',
   cannotCall: 'เครื่องนี้โทรออกไม่ได้ เบอร์คือ {{phone}}',
 
+  notLoaded: 'โหลดรายชื่อทีมไม่ได้',
   emptyTitle: 'ยังไม่มีชุดปฏิบัติการ',
   emptyDetail: 'ชุดปฏิบัติการจะแสดงที่นี่ทันทีที่สมัครสมาชิกในแอป',
   noMatchTitle: 'ไม่พบชุดปฏิบัติการ',
@@ -83,6 +85,8 @@ const th: typeof en = {
   backToList: 'กลับไปหน้าทีม',
 
   nearestFirst: 'เรียงจากใกล้ที่สุด ตามตำแหน่งล่าสุดที่แต่ละชุดส่งมา',
+  note: 'เพิ่มคำสั่ง (ไม่บังคับ)',
+  chooseFirst: 'กรุณาเลือกชุดปฏิบัติการก่อน',
   sendTo: 'ส่งให้ {{name}}',
 };
 
