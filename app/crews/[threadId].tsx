@@ -1,0 +1,1 @@
+export { CrewThreadScreen as default } from '../../ui/team/CrewThreadScreen';
