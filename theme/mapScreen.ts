@@ -2,6 +2,8 @@
 export const mapScreen = {
   /** A lower screen gives up the panel's small print, so that the map stays the main thing. */
   tallFrom: 660,
+  /** With less map than this above the panel or the sheet, the filter chips give way. */
+  roomyFrom: 280,
   /** A phone on its side is too low for a panel, and gets a narrow column. */
   sideways: { below: 500, from: 600, column: 320 },
   /** Until they have been measured. */

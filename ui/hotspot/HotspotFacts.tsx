@@ -32,19 +32,17 @@ export function HotspotFacts({ hotspot, sightings, reading }: Found & { reading:
   const write = (link?: string): string => hotspotText({ hotspot, areas, link }, words);
   const distance = wholeDistance(SEEN_WITHIN_M, t);
   const repeated = sightings.detections > 1;
+  const round = t(`hotspot.round.${roundKind(roundOf(hotspot.time))}`);
   const pass = joinParts([
-    SATELLITE_NAMES[hotspot.satellite],
+    formatTime(hotspot.time, 'dateTime', language),
     t(`map.dayNight.${hotspot.dayNight}`),
-    t(`hotspot.round.${roundKind(roundOf(hotspot.time))}`),
+    SATELLITE_NAMES[hotspot.satellite],
   ]);
   return (
     <>
       <Fact
         icon={<Icon glyph={ClockIcon} color="muted" />}
-        title={joinParts([
-          formatAge(reading.now - hotspot.time, t),
-          formatTime(hotspot.time, 'dateTime', language),
-        ])}
+        title={joinParts([formatAge(reading.now - hotspot.time, t), round])}
         detail={pass}
       />
       <Distance to={hotspot} />
@@ -70,7 +68,9 @@ export function HotspotFacts({ hotspot, sightings, reading }: Found & { reading:
             : undefined
         }
       />
-      <Text variant="note">{t('hotspot.note')}</Text>
+      <Text variant="note">
+        {t('hotspot.note')} {t('hotspot.pixel', { scan: hotspot.scan, track: hotspot.track })}
+      </Text>
     </>
   );
 }

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '../Icon';
 
 /** The direction on the map, where north is up. It is no compass, and does not turn with the phone. */
-export function Pointer({ from, to }: { from: LatLon; to: LatLon }): ReactNode {
+export function Pointer({ from, to, size }: { from: LatLon; to: LatLon; size?: 'sm' }): ReactNode {
   return (
     <View style={{ transform: [{ rotate: `${Math.round(bearingDeg(from, to))}deg` }] }}>
-      <Icon glyph={ArrowUpIcon} color="accent" />
+      <Icon glyph={ArrowUpIcon} color="accent" size={size} />
     </View>
   );
 }

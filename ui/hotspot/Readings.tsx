@@ -9,9 +9,9 @@ import { Text } from '../Text';
 export function Readings({ hotspot }: { hotspot: Hotspot }): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
-  const { frp, scan, track, brightTi4, brightTi5, confidence } = hotspot;
+  const { frp, brightTi4, brightTi5, confidence } = hotspot;
   const cells = [
-    [t('hotspot.power'), t('hotspot.megawatts', { n: frp }), t('hotspot.pixel', { scan, track })],
+    [t('hotspot.power'), t('hotspot.megawatts', { n: frp }), t('hotspot.powerNote')],
     [t('hotspot.brightness'), t('hotspot.kelvin', { n: brightTi4 }), t('hotspot.band5', { n: brightTi5 })],
     [
       t('hotspot.confidence'),

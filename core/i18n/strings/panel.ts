@@ -45,6 +45,10 @@ const en = {
   locating: 'Finding your position…',
   newestFirst: 'Newest first, because your position is not known',
   onlyIn: 'Only hotspots in {{area}} are listed',
+  youAreOutside: 'You are outside {{area}}',
+  listNorth: 'Tap to show the whole north',
+  around: '{{n}} more within {{distance}} of it',
+  seenAgain: 'seen again {{age}}',
   call: 'See a fire? Call {{phone}}',
   showMore: 'Show more',
 
@@ -103,6 +107,10 @@ const th: typeof en = {
   locating: 'กำลังหาตำแหน่งของคุณ…',
   newestFirst: 'เรียงจากล่าสุด เพราะยังไม่ทราบตำแหน่งของคุณ',
   onlyIn: 'แสดงเฉพาะจุดใน {{area}}',
+  youAreOutside: 'คุณอยู่นอก {{area}}',
+  listNorth: 'แตะเพื่อดูทั้งภาคเหนือ',
+  around: 'อีก {{n}} จุดในรัศมี {{distance}} จากจุดนี้',
+  seenAgain: 'พบซ้ำ {{age}}',
   call: 'พบไฟป่า โทร {{phone}}',
   showMore: 'แสดงเพิ่ม',
 

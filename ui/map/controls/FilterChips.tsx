@@ -11,7 +11,7 @@ import { filterTexts, hiddenText, roundText } from '../wording';
 import { Chip, CHIP_REACH, RemovableChip } from './Chip';
 
 /** Describes the dots on screen, which after a failed load are not those of the stored filter. */
-export function FilterChips({ reading }: { reading: Reading }): ReactNode {
+export function FilterChips({ reading, brief }: { reading: Reading; brief: boolean }): ReactNode {
   const words = useWords();
   const router = useRouter();
   const { view } = useServices().map;
@@ -21,15 +21,17 @@ export function FilterChips({ reading }: { reading: Reading }): ReactNode {
   const { round } = reading.lens;
   return (
     <View style={[styles.row, styles.all]}>
-      <Touchable
-        aria-label={words.t('map.activeFilters', { chips: texts.join(', ') })}
-        onPress={() => router.navigate('/filter')}
-        style={[styles.row, CHIP_REACH]}
-      >
-        {texts.map((text) => (
-          <Chip key={text} text={text} />
-        ))}
-      </Touchable>
+      {!brief && (
+        <Touchable
+          aria-label={words.t('map.activeFilters', { chips: texts.join(', ') })}
+          onPress={() => router.navigate('/filter')}
+          style={[styles.row, CHIP_REACH]}
+        >
+          {texts.map((text) => (
+            <Chip key={text} text={text} />
+          ))}
+        </Touchable>
+      )}
       {round !== null && (
         <RemovableChip text={roundText(round, words)} onRemove={() => view.showRound(null)} />
       )}

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../../state/hooks';
 import type { ChartRound, Reading } from '../../../state/map/reading';
-import { corner, opacity, severityColors, size, space, themedStyles } from '../../../theme';
+import { corner, severityColors, size, space, themedStyles } from '../../../theme';
 import { mapScreen } from '../../../theme/mapScreen';
 import { Icon } from '../../Icon';
 import { Text, type TextProps } from '../../Text';
@@ -100,15 +100,9 @@ function Bar({
       </View>
     );
   }
-  const dimmed = lens.round !== null && lens.round !== round;
+
   const stack = (
-    <View
-      style={[
-        styles.stack,
-        dimmed && styles.dimmed,
-        { height: Math.max(chart.least, (count / most) * chart.height) },
-      ]}
-    >
+    <View style={[styles.stack, { height: Math.max(chart.least, (count / most) * chart.height) }]}>
       {SEVERITIES.map((severity) => (
         <View
           key={severity}
@@ -133,7 +127,13 @@ function Bar({
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row' },
   slot: { flex: 1, paddingHorizontal: size.hairline, paddingVertical: space.hair, borderRadius: corner.mark },
-  chosen: { backgroundColor: palette.accentWash },
+  chosen: {
+    backgroundColor: palette.accentWash,
+    outlineColor: palette.accent,
+    outlineStyle: 'solid',
+    outlineWidth: size.stroke,
+    zIndex: 1,
+  },
   plot: { minHeight: chart.height, alignItems: 'center', justifyContent: 'flex-end' },
   headroom: { minHeight: chart.height + size.badge },
   bar: { width: '100%', maxWidth: chart.bar },
@@ -144,7 +144,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
     backgroundColor: palette.fieldEdge,
   },
-  dimmed: { opacity: opacity.disabled },
+
   box: {
     height: chart.height,
     borderRadius: corner.mark,

@@ -79,15 +79,16 @@ export function RoundsChart({ reading }: { reading: Reading }): ReactNode {
         </Scrubber>
       </View>
       <Text variant="fine">
-        {coverage
-          ? `${name}: ${coverage}`
-          : t('panel.nextDue', { time: formatTime(nextRoundDue(now).dueAt, 'time', language) })}
+        {joinParts([
+          coverage,
+          t('panel.nextDue', { time: formatTime(nextRoundDue(now).dueAt, 'time', language) }),
+        ])}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingTop: space.sm, paddingHorizontal: space.gutter, gap: space.hair },
+  chart: { paddingTop: space.sm, paddingHorizontal: space.gutter, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
