@@ -16,6 +16,7 @@ import { useAreas } from '../../state/map/useAreas';
 import type { Found } from '../../state/map/useSelection';
 import { WHOLE_LENS } from '../../state/map/view';
 import { Button } from '../Button';
+import { SendHotspotAction } from '../chat/SendHotspotAction';
 import { Icon } from '../Icon';
 import { useShareText } from '../map/useShareText';
 import { joinParts, satelliteNames, wholeDistance } from '../map/wording';
@@ -48,6 +49,7 @@ export function HotspotFacts({ hotspot, sightings, reading }: Found & { reading:
       <Distance to={hotspot} />
       <Readings hotspot={hotspot} />
       <Coordinates place={hotspot} />
+      <SendHotspotAction text={write()} place={hotspot} />
       <Button
         glyph={ShareNetworkIcon}
         label={t('hotspot.share')}

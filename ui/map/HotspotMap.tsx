@@ -10,6 +10,7 @@ import { useAreas } from '../../state/map/useAreas';
 import { findTapped, type Selection } from '../../state/map/useSelection';
 import type { CameraRequest } from '../../state/map/view';
 import { useServices } from '../../state/services';
+import { useTeamPins } from '../team/useTeamPins';
 import { MapCanvas } from './canvas/MapCanvas';
 import type { MapCamera, MapPadding, MapTap } from './canvas/types';
 
@@ -53,8 +54,7 @@ export function HotspotMap({ reading, selection, padding }: HotspotMapProps): Re
 
   return (
     <MapCanvas
-      teamPins={[]}
-      onTeamPinPress={() => {}}
+      {...useTeamPins()}
       ref={camera}
       initialBounds={firstRequest && 'bbox' in firstRequest ? firstRequest.bbox : undefined}
       padding={padding}

@@ -38,7 +38,7 @@ function Columns(): ReactNode {
           </View>
           {mapBeside && (
             <View style={styles.rest}>
-              <MapScreen />
+              <MapScreen embedded />
             </View>
           )}
         </View>

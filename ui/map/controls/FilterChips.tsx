@@ -6,6 +6,7 @@ import { useWords } from '../../../state/hooks';
 import type { Reading } from '../../../state/map/reading';
 import { useServices } from '../../../state/services';
 import { space } from '../../../theme';
+import { TeamLayerChip } from '../../team/TeamLayerChip';
 import { Touchable } from '../../Touchable';
 import { filterTexts, hiddenText, roundText } from '../wording';
 import { Chip, CHIP_REACH, RemovableChip } from './Chip';
@@ -42,6 +43,7 @@ export function FilterChips({ reading, brief }: { reading: Reading; brief: boole
           onRemove={() => view.setState({ mark: null, focus: null })}
         />
       )}
+      <TeamLayerChip />
     </View>
   );
 }

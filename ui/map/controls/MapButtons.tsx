@@ -12,6 +12,7 @@ import { useProfile } from '../../../state/account/useProfile';
 import { useWords } from '../../../state/hooks';
 import { useServices } from '../../../state/services';
 import { space } from '../../../theme';
+import { ChatButton } from '../../chat/ChatButton';
 import { IconButton } from '../../IconButton';
 import { useLocate } from '../useLocate';
 
@@ -44,6 +45,7 @@ export function MapButtons({ slots, oneColumn, withChat }: MapButtonsProps): Rea
       label={t('map.info')}
       onPress={() => router.navigate('/about')}
     />,
+    ...(withChat && signedIn ? [<ChatButton key="chat" />] : []),
   ];
   return (
     <View style={styles.columns}>
