@@ -9,7 +9,8 @@ import type { Allowance } from './allowance';
 export const HEARTBEAT_MS = 25 * SECOND;
 /** A pong can sit behind a photo on a weak link, so one missed beat proves nothing. */
 const MAX_SILENT_BEATS = 2;
-const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
+/** One burst can queue megabytes for a good reader, so it is staying behind that marks a slow one. */
+const LAG = { bytes: 1024 * 1024, forMs: 5 * SECOND, maxBytes: 8 * 1024 * 1024 };
 const CLOSE_PATIENCE_MS = 2 * SECOND;
 
 export interface Peer {
@@ -35,6 +36,7 @@ export function createPeer({ user, socket, wire, allowance, onFrame }: PeerParts
   const waiting: string[] = [];
   let pacing: NodeJS.Timeout | undefined;
   let silentBeats = 0;
+  let laggingSince: number | undefined;
 
   function takeWaiting(): void {
     pacing = undefined;
@@ -62,10 +64,16 @@ export function createPeer({ user, socket, wire, allowance, onFrame }: PeerParts
     socket.off('message', receive).resume();
   }
 
+  function isTooSlow(): boolean {
+    const now = performance.now();
+    laggingSince = socket.bufferedAmount > LAG.bytes ? (laggingSince ?? now) : undefined;
+    return socket.bufferedAmount > LAG.maxBytes || now - (laggingSince ?? now) > LAG.forMs;
+  }
+
   function sendFrame(frame: string): void {
     if (socket.readyState !== socket.OPEN) return;
     if (!wire.writableCorked) {
-      if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+      if (isTooSlow()) return socket.terminate();
       // The frames of one batch leave in one write.
       wire.cork();
       queueMicrotask(() => wire.uncork());
