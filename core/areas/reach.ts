@@ -4,6 +4,7 @@ import { GRID } from './bundle';
 import { arcsIn, type Area, type Areas } from './model';
 
 const CELL_COLUMNS = 100_000;
+const SMALLEST_CELL_M = 1000;
 
 /** Builds a test for whether a point is within `metres` of an area's boundary, on either side of it. */
 export function* nearBoundary(
@@ -12,8 +13,8 @@ export function* nearBoundary(
   metres: number,
 ): Work<(lon: number, lat: number) => boolean> {
   // A degree of longitude is shortest in the north, so this many grid units always span the distance.
-  const reach = (metres / metresPerDegree(area.bbox[3] + 1).lon) * GRID;
-  const cellOf = (units: number): number => Math.floor(units / reach);
+  const cellSize = (Math.max(metres, SMALLEST_CELL_M) / metresPerDegree(area.bbox[3] + 1).lon) * GRID;
+  const cellOf = (units: number): number => Math.floor(units / cellSize);
   /** For each cell, the edges that may be in reach of it, as x, y, x, y. */
   const cells = new Map<number, number[]>();
   const addEdge = (x1: number, y1: number, x2: number, y2: number): void => {

@@ -1,5 +1,5 @@
 // CSV for spreadsheets and GeoJSON for a GIS, written the same way on the device and by the API.
-import type { Area } from '../areas/model';
+import { AREA_LEVELS, type Area } from '../areas/model';
 import type { Freshness } from '../contract/hotspots';
 import { toUtm } from '../coordinates/utm';
 import { BANGKOK_OFFSET } from '../time/units';
@@ -17,55 +17,52 @@ export interface ExportFormat {
   tail: string;
 }
 
-const HEADINGS = [
+type Cell = string | number | null;
+
+const DETECTION_HEADINGS = [
   ...(['id', 'lat', 'lon', 'satellite', 'acqDate', 'acqTimeUtc', 'timeBangkok', 'round'] as const),
   ...(['confidence', 'severity', 'dayNight', 'brightTi4', 'brightTi5', 'frp', 'scan', 'track'] as const),
-  ...(['utmZone', 'utmEasting', 'utmNorthing', 'provinceId', 'provinceTh', 'provinceEn'] as const),
-  ...(['districtId', 'districtTh', 'districtEn', 'subdistrictId', 'subdistrictTh', 'subdistrictEn'] as const),
+  ...(['utmZone', 'utmEasting', 'utmNorthing'] as const),
 ];
 const ROWS_A_CHUNK = 128;
 
-type Cell = string | number | null;
-
-function recordOf(
+function detectionFields(
   columns: HotspotColumns,
   row: number,
-  places: Places,
-): Record<(typeof HEADINGS)[number], Cell> {
-  const hotspot = hotspotAt(columns, row);
+): Record<(typeof DETECTION_HEADINGS)[number], Cell> {
+  const { time, ...hotspot } = hotspotAt(columns, row);
   const utm = toUtm(hotspot);
-  const place = subdistrictAt(places, row);
-  const path: (Area | undefined)[] = place ? places.areas.pathOf(place) : [];
-  const [subdistrict, district, province] = path;
-  return {
-    id: hotspot.id,
-    lat: hotspot.lat,
-    lon: hotspot.lon,
-    satellite: hotspot.satellite,
-    acqDate: hotspot.acqDate,
-    acqTimeUtc: hotspot.acqTimeUtc,
-    timeBangkok: new Date(hotspot.time + BANGKOK_OFFSET).toISOString().slice(0, 19).replace('T', ' '),
-    round: roundKind(roundOf(hotspot.time)),
-    confidence: hotspot.confidence,
-    severity: hotspot.severity,
-    dayNight: hotspot.dayNight,
-    brightTi4: hotspot.brightTi4,
-    brightTi5: hotspot.brightTi5,
-    frp: hotspot.frp,
-    scan: hotspot.scan,
-    track: hotspot.track,
+  return Object.assign(hotspot, {
+    timeBangkok: new Date(time + BANGKOK_OFFSET).toISOString().slice(0, 19).replace('T', ' '),
+    round: roundKind(roundOf(time)),
     utmZone: utm.zone + utm.band,
     utmEasting: Math.round(utm.easting),
     utmNorthing: Math.round(utm.northing),
-    provinceId: province?.id ?? null,
-    provinceTh: province?.nameTh ?? null,
-    provinceEn: province?.nameEn ?? null,
-    districtId: district?.id ?? null,
-    districtTh: district?.nameTh ?? null,
-    districtEn: district?.nameEn ?? null,
-    subdistrictId: subdistrict?.id ?? null,
-    subdistrictTh: subdistrict?.nameTh ?? null,
-    subdistrictEn: subdistrict?.nameEn ?? null,
+  });
+}
+
+function placeFields(path: Area[]): Record<string, Cell> {
+  const fields: Record<string, Cell> = {};
+  for (const level of AREA_LEVELS) {
+    const area = path.find((step) => step.level === level);
+    fields[`${level}Id`] = area?.id ?? null;
+    fields[`${level}Th`] = area?.nameTh ?? null;
+    fields[`${level}En`] = area?.nameEn ?? null;
+  }
+  return fields;
+}
+
+/** Thousands of rows share a sub-district, so its fields are written out once. */
+function placeWriter(
+  write: (fields: Record<string, Cell>) => string,
+): (places: Places, row: number) => string {
+  const outside = write(placeFields([]));
+  const written = new WeakMap<Area, string>();
+  return (places, row) => {
+    const area = subdistrictAt(places, row);
+    if (!area) return outside;
+    if (!written.has(area)) written.set(area, write(placeFields(places.areas.pathOf(area))));
+    return written.get(area)!;
   };
 }
 
@@ -76,14 +73,18 @@ function csvCell(cell: Cell): string | number {
   return /[",;\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
+const csvPlace = placeWriter((fields) => Object.values(fields).map(csvCell).join(','));
+const jsonPlace = placeWriter((fields) => JSON.stringify(fields).slice(1, -1));
+
 export const CSV: ExportFormat = {
   extension: 'csv',
   mediaType: 'text/csv',
   // Without the byte-order mark Excel reads Thai as a Windows code page.
-  head: () => `\ufeff${HEADINGS.join(',')}\r\n`,
+  head: () => `\ufeff${[...DETECTION_HEADINGS, ...Object.keys(placeFields([]))].join(',')}\r\n`,
   row(columns, row, places) {
-    const record = recordOf(columns, row, places);
-    return `${HEADINGS.map((heading) => csvCell(record[heading])).join(',')}\r\n`;
+    // A detection is only numbers and codes of our own, which need no quoting.
+    const fields = detectionFields(columns, row);
+    return `${DETECTION_HEADINGS.map((heading) => fields[heading]).join(',')},${csvPlace(places, row)}\r\n`;
   },
   separator: '',
   tail: '',
@@ -94,9 +95,10 @@ export const GEOJSON: ExportFormat = {
   mediaType: 'application/geo+json',
   head: (freshness) => `{"type":"FeatureCollection","freshness":${JSON.stringify(freshness)},"features":[\n`,
   row(columns, row, places) {
-    const properties = recordOf(columns, row, places);
-    const geometry = { type: 'Point', coordinates: [properties.lon, properties.lat] };
-    return JSON.stringify({ type: 'Feature', geometry, properties });
+    const fields = detectionFields(columns, row);
+    const geometry = `{"type":"Point","coordinates":[${fields.lon},${fields.lat}]}`;
+    const properties = `{${JSON.stringify(fields).slice(1, -1)},${jsonPlace(places, row)}}`;
+    return `{"type":"Feature","geometry":${geometry},"properties":${properties}}`;
   },
   separator: ',\n',
   tail: '\n]}\n',

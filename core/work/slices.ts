@@ -11,7 +11,8 @@ export interface Pacing {
   pause?: () => Promise<void>;
 }
 
-const SLICE_MS = 16;
+/** Under one frame: React Native fires timers on a frame, so a longer slice would wait out the next one. */
+const SLICE_MS = 12;
 
 const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
 
