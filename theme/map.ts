@@ -1,13 +1,11 @@
 // The drawn map's colours. The ground stays quiet and cool, so that only the dots are red, orange or yellow.
-import { palettes } from './palettes';
-
 const streetLight = {
   /** Beyond the edge of the overview. */
-  margin: palettes.light.ground,
+  margin: '#DFE0DC',
   land: '#F3F0E6',
   pictureBrightness: 1,
   /** How much of the picture is left when zoomed far past its detail. */
-  pictureUpClose: 0.45,
+  pictureUpClose: 0.35,
   water: '#B4D6E8',
   seaOpacity: 1,
   river: '#8FC0DD',
@@ -21,8 +19,8 @@ const streetLight = {
   border: '#5C6F8C',
   areaLine: '#5C6F8C',
   chosenLine: '#0E6B93',
-  veil: '#6F7F96',
-  veilOpacity: 0.24,
+  veil: '#7F8CA6',
+  veilOpacity: 0.22,
   townText: '#0C2547',
   areaText: '#46607F',
   waterText: '#2C6A90',
@@ -36,7 +34,7 @@ const streetLight = {
 export type MapColors = typeof streetLight;
 
 const streetDark: MapColors = {
-  margin: palettes.dark.ground,
+  margin: '#0E223E',
   land: '#163253',
   pictureBrightness: 1,
   pictureUpClose: 0.45,
@@ -66,7 +64,7 @@ const streetDark: MapColors = {
 
 const satelliteLight: MapColors = {
   ...streetDark,
-  margin: palettes.light.ground,
+  margin: '#222B1E',
   land: '#3A4A2A',
   pictureBrightness: 0.92,
   pictureUpClose: 0.8,
@@ -90,7 +88,7 @@ export const mapColors = {
   street: { light: streetLight, dark: streetDark },
   satellite: {
     light: satelliteLight,
-    dark: { ...satelliteLight, margin: palettes.dark.ground, land: '#283420', pictureBrightness: 0.62 },
+    dark: { ...satelliteLight, margin: '#171F17', land: '#283420', pictureBrightness: 0.62 },
   },
 } as const;
 

@@ -57,17 +57,23 @@ export function drawnMap(page: Page) {
   async function circles(prefix: string) {
     const found = await read((map, start) => {
       const bounds = map.getBounds();
-      const channels = ({ r, g, b } = { r: 0, g: 0, b: 0 }) =>
-        [r, g, b].map((share) => Math.round(share * 255));
-      const layers = map.getLayersOrder().filter((id) => id.startsWith(start) && !id.endsWith('-glow'));
-      return map.queryRenderedFeatures({ layers }).flatMap(({ geometry, layer: { paint } }) =>
+      const channels = (color) =>
+        (color ? [color.r, color.g, color.b] : []).map((share) => Math.round(share * 255));
+      const layers = map.getLayersOrder().filter((id) => id.startsWith(start));
+      // Small dots have no outline of their own, and get it from a layer beneath them.
+      const shared = map.queryRenderedFeatures({ layers: ['underDots-outline'] });
+      const outlineOf = (paint, { dayNight }) =>
+        paint['circle-stroke-width'] > 0
+          ? paint['circle-stroke-color']
+          : shared.find(({ properties }) => properties.dayNight === dayNight)?.layer.paint['circle-color'];
+      return map.queryRenderedFeatures({ layers }).flatMap(({ geometry, properties, layer: { paint } }) =>
         (geometry.type === 'Point' ? [geometry.coordinates] : geometry.coordinates)
           .filter((place) => bounds.contains(place))
           .map(([lon, lat]) => ({
             lat,
             lon,
             color: channels(paint['circle-color']),
-            outline: channels(paint['circle-stroke-color']),
+            outline: channels(outlineOf(paint, properties)),
             radius: paint['circle-radius'] as number,
           })),
       );

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useWords } from '../../../state/hooks';
 import { corner, space, themedStyles } from '../../../theme';
+import { creditType } from '../../../theme/map';
 import { EmptyState } from '../../EmptyState';
 import { Text } from '../../Text';
 import { fingertipReachM, type MapView } from './camera';
@@ -40,7 +41,7 @@ export function MapCanvas({
   const files = useMapFiles();
   const detailedMap = useDetailedMaps()[content.baseMap];
   const style = useMapStyle(content, files.data, detailedMap);
-  const frame = size && { ...size, padding };
+  const frame = size && { ...size, padding: { ...padding, bottom: padding.bottom + creditType.lineHeight } };
   const { view, destination, onSettle } = useCamera(ref, frame, initialBounds);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -87,8 +88,8 @@ export function MapCanvas({
             />
           )}
           <View style={[styles.clearPart, styles.untouchable, padding]}>
-            {stage === 'drawn' && view ? (
-              <MapNotes baseMap={content.baseMap} detailedMap={detailedMap} view={view} />
+            {stage === 'drawn' && frame && view ? (
+              <MapNotes baseMap={content.baseMap} detailedMap={detailedMap} view={view} frame={frame} />
             ) : (
               <Text variant="note" style={styles.loading}>
                 {t('baseMap.loading')}

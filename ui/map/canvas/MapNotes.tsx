@@ -3,12 +3,12 @@ import type { DetailedMap } from '@faodoi/core/contract/tiles';
 import { bboxContains } from '@faodoi/core/coordinates/geometry';
 import type { BaseMap } from '@faodoi/core/hotspots/filter';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../../state/hooks';
-import { corner, space, themedStyles } from '../../../theme';
-import { creditType } from '../../../theme/map';
+import { space, useScheme } from '../../../theme';
+import { creditType, mapColors } from '../../../theme/map';
 import { Text } from '../../Text';
-import type { MapView } from './camera';
+import type { MapFrame, MapView } from './camera';
 
 const OVERVIEW_CREDITS: Record<BaseMap, string> = {
   street: 'Natural Earth · GeoNames',
@@ -16,25 +16,30 @@ const OVERVIEW_CREDITS: Record<BaseMap, string> = {
 };
 /** About one district across. */
 const OVERVIEW_RUNS_OUT_ZOOM = 8.5;
+const LEAST_ROOM_FOR_NOTE = 200;
 
 interface MapNotesProps {
   baseMap: BaseMap;
   detailedMap: DetailedMap | null;
   view: MapView;
+  frame: MapFrame;
 }
 
-export function MapNotes({ baseMap, detailedMap, view }: MapNotesProps): ReactNode {
+export function MapNotes({ baseMap, detailedMap, view, frame }: MapNotesProps): ReactNode {
   const { t } = useWords();
-  const styles = useStyles();
+  const { townText, halo } = mapColors[baseMap][useScheme()];
+  // Lettered like the map's own names. A box behind the words could hide a fire.
+  const lettering = { color: townText, textShadowColor: halo, textShadowRadius: space.xs };
   const detailedHere = detailedMap !== null && bboxContains(detailedMap.bounds, view);
+  const hasRoom = frame.height - frame.padding.top - frame.padding.bottom >= LEAST_ROOM_FOR_NOTE;
   return (
     <View style={styles.notes}>
-      {view.zoom >= OVERVIEW_RUNS_OUT_ZOOM && !detailedHere && (
-        <Text variant="fine" style={styles.note}>
+      {view.zoom >= OVERVIEW_RUNS_OUT_ZOOM && !detailedHere && hasRoom && (
+        <Text variant="fine" style={lettering}>
           {t('baseMap.overview')}
         </Text>
       )}
-      <Text variant="fine" style={[styles.note, creditType]}>
+      <Text variant="fine" style={[lettering, creditType]}>
         {detailedMap && `${detailedMap.credit} · `}
         {OVERVIEW_CREDITS[baseMap]}
       </Text>
@@ -42,7 +47,4 @@ export function MapNotes({ baseMap, detailedMap, view }: MapNotesProps): ReactNo
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  notes: { marginTop: 'auto', alignItems: 'flex-start', gap: space.hair },
-  note: { paddingHorizontal: space.xs, borderRadius: corner.mark, backgroundColor: palette.glass },
-}));
+const styles = StyleSheet.create({ notes: { marginTop: 'auto', alignItems: 'flex-start' } });

@@ -8,17 +8,17 @@ import {
   type LngLatBounds,
   type MapRef,
   type PressEvent,
-  type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { keepInside, looksTheSame, MAX_ZOOM, minZoom, type MapView } from './camera';
+import { MAX_ZOOM, minZoom } from './camera';
 import { emptySlots, NativeStyle } from './NativeStyle';
 import { PositionRing } from './PositionRing';
 import { TEAM_NAMES_LAYER } from './style/team';
 import { lngLat, MOVE_MS, type MapSurfaceProps } from './surface';
 
+/** The native bounds hold only the centre. A drag that shows the edge springs back when it ends. */
 const CENTRE_BOUNDS: LngLatBounds = [...OVERVIEW_BBOX];
 
 export function MapSurface(props: MapSurfaceProps): ReactNode {
@@ -30,24 +30,10 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
   const [loaded, setLoaded] = useState(false);
 
   const duration = useReducedMotion() ? 0 : MOVE_MS;
-  const moveTo = useCallback(
-    (view: MapView) => void camera.current?.flyTo({ center: lngLat(view), zoom: view.zoom, duration }),
-    [duration],
-  );
   useEffect(() => {
-    if (loaded && destination) moveTo(destination);
-  }, [loaded, destination, moveTo]);
-
-  function settle({
-    nativeEvent: { center, zoom, userInteraction },
-  }: NativeSyntheticEvent<ViewStateChangeEvent>): void {
-    if (!loaded) return;
-    const view = { lon: center[0], lat: center[1], zoom };
-    // The native bounds hold only the centre, so a drag past the edge springs back.
-    const allowed = keepInside(view, frame);
-    if (userInteraction && !looksTheSame(view, allowed)) moveTo(allowed);
-    props.onSettle(allowed);
-  }
+    if (loaded && destination)
+      camera.current?.easeTo({ center: lngLat(destination), zoom: destination.zoom, duration });
+  }, [loaded, destination, duration]);
 
   async function press(event: NativeSyntheticEvent<PressEvent>): Promise<void> {
     event.stopPropagation();
@@ -73,7 +59,9 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
       touchRotate={false}
       touchPitch={false}
       onPress={press}
-      onRegionDidChange={settle}
+      onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) =>
+        loaded && props.onSettle({ lon: center[0], lat: center[1], zoom }, userInteraction)
+      }
       onDidFinishLoadingStyle={() => {
         setLoaded(true);
         props.onReady();

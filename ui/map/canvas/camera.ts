@@ -1,7 +1,13 @@
 // Where the map looks, worked out once for both platforms. The map is never turned or tilted.
 import { OVERVIEW_BBOX } from '@faodoi/core/contract/tiles';
 import { metresPerDegree, NORTH_BBOX, type Bbox, type LatLon } from '@faodoi/core/coordinates/geometry';
-import { fromWorld, toWorld, toWorldBox, type WorldPoint } from '@faodoi/core/coordinates/mercator';
+import {
+  fromWorld,
+  toWorld,
+  toWorldBox,
+  type WorldBox,
+  type WorldPoint,
+} from '@faodoi/core/coordinates/mercator';
 import type { MapPadding } from './types';
 
 export interface MapView extends LatLon {
@@ -21,20 +27,25 @@ const CLOSEST_FIT_ZOOM = 13.5;
 const FIT_MARGIN = 12;
 const FINGERTIP_REACH = 24;
 /** Controls may claim the whole of a small screen, and the map must still aim somewhere. */
-const LEAST_CLEAR_SHARE = 0.2;
-/** The north must fit in this share of the height, which leaves room for the controls above and below it. */
+const LEAST_CLEAR_SHARE = 0.12;
+/** The north may always shrink to this share of the height, so a banner that comes and goes moves no limit. */
 const NORTH_HEIGHT_SHARE = 0.7;
 
 const overview = toWorldBox(OVERVIEW_BBOX);
+const north = toWorldBox(NORTH_BBOX);
+const middleOf = (box: WorldBox): WorldPoint => ({
+  x: (box.left + box.right) / 2,
+  y: (box.top + box.bottom) / 2,
+});
 
 /** The width of the whole world, in points. */
 export const worldSize = (zoom: number): number => 512 * 2 ** zoom;
 const zoomWhere = (worldShare: number, points: number): number =>
   Math.log2(points / worldShare / worldSize(0));
 
-/** The bounds may come in either order. */
-export function between(value: number, one: number, other: number): number {
-  return Math.min(Math.max(value, Math.min(one, other)), Math.max(one, other));
+/** The bounds may come in any order. */
+export function between(value: number, ...bounds: number[]): number {
+  return Math.min(Math.max(value, Math.min(...bounds)), Math.max(...bounds));
 }
 
 function clearSpan(length: number, before: number, after: number): { length: number; offset: number } {
@@ -53,25 +64,48 @@ function clearPart({ width, height, padding }: MapFrame): Record<'x' | 'y', Retu
   };
 }
 
-/** The overview fills the map, unless the window is so wide that the north would then be cut off. */
-export function minZoom({ width, height, padding }: MapFrame): number {
-  const north = toWorldBox(NORTH_BBOX);
+function zoomToFit({ left, top, right, bottom }: WorldBox, frame: MapFrame): number {
+  const { x, y } = clearPart(frame);
+  return Math.min(zoomWhere(right - left, x.length), zoomWhere(bottom - top, y.length));
+}
+
+/** The centre that puts a point in the middle of the clear part. */
+function centreFor(target: WorldPoint, zoom: number, frame: MapFrame): WorldPoint {
+  const { x, y } = clearPart(frame);
+  return { x: target.x - x.offset / worldSize(zoom), y: target.y - y.offset / worldSize(zoom) };
+}
+
+/** The overview fills the map, unless the north would then be cut off by the window or a panel. */
+export function minZoom(frame: MapFrame): number {
+  const { width, height, padding } = frame;
   const filled = Math.max(
     zoomWhere(overview.right - overview.left, Math.max(1, width - padding.left)),
     zoomWhere(overview.bottom - overview.top, height),
   );
-  return Math.min(filled, zoomWhere(north.bottom - north.top, height * NORTH_HEIGHT_SHARE));
+  return Math.min(
+    filled,
+    zoomToFit(north, frame),
+    zoomWhere(north.bottom - north.top, height * NORTH_HEIGHT_SHARE),
+  );
 }
 
-/** Keeps the view inside the overview, or the overview inside a wider view. A side column may hide its edge. */
+/**
+ * Keeps the view inside the overview, or the overview inside a wider view. Its edge may lie under a side
+ * column, and may show as far as it must for the north to be clear of the panels.
+ */
 export function keepInside(view: MapView, frame: MapFrame): MapView {
   const zoom = between(view.zoom, minZoom(frame), MAX_ZOOM);
   const size = worldSize(zoom);
   const [halfWidth, halfHeight] = [frame.width / 2 / size, frame.height / 2 / size];
-  const { x, y } = toWorld(view);
+  const [wanted, home, clear] = [toWorld(view), centreFor(middleOf(north), zoom, frame), clearPart(frame)];
+  const along = (axis: 'x' | 'y', from: number, to: number, northLength: number): number => {
+    const slack = Math.abs(clear[axis].length / size - northLength) / 2;
+    return between(wanted[axis], from, to, between((from + to) / 2, home[axis] - slack, home[axis] + slack));
+  };
+  const west = overview.left - frame.padding.left / size;
   const centre = {
-    x: between(x, overview.left + halfWidth - frame.padding.left / size, overview.right - halfWidth),
-    y: between(y, overview.top + halfHeight, overview.bottom - halfHeight),
+    x: along('x', west + halfWidth, overview.right - halfWidth, north.right - north.left),
+    y: along('y', overview.top + halfHeight, overview.bottom - halfHeight, north.bottom - north.top),
   };
   return { ...fromWorld(centre), zoom };
 }
@@ -83,23 +117,18 @@ export function looksTheSame(one: MapView, other: MapView): boolean {
 
 function aimAt(target: WorldPoint, wantedZoom: number, frame: MapFrame): MapView {
   const zoom = between(wantedZoom, minZoom(frame), MAX_ZOOM);
-  const { x, y } = clearPart(frame);
-  const size = worldSize(zoom);
-  return keepInside(
-    { ...fromWorld({ x: target.x - x.offset / size, y: target.y - y.offset / size }), zoom },
-    frame,
-  );
+  return keepInside({ ...fromWorld(centreFor(target, zoom, frame)), zoom }, frame);
 }
 
 export function viewOfBounds(bounds: Bbox, frame: MapFrame): MapView {
-  const { left, top, right, bottom } = toWorldBox(bounds);
-  const { x, y } = clearPart(frame);
-  const zoom = Math.min(
-    zoomWhere(right - left, x.length),
-    zoomWhere(bottom - top, y.length),
-    CLOSEST_FIT_ZOOM,
-  );
-  return aimAt({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, frame);
+  const box = toWorldBox(bounds);
+  return aimAt(middleOf(box), Math.min(zoomToFit(box, frame), CLOSEST_FIT_ZOOM), frame);
+}
+
+/** What was in the middle of the clear part is there again, now that the clear part has changed. */
+export function viewReframed(view: MapView, before: MapFrame, frame: MapFrame): MapView {
+  const [centre, { x, y }, size] = [toWorld(view), clearPart(before), worldSize(view.zoom)];
+  return aimAt({ x: centre.x + x.offset / size, y: centre.y + y.offset / size }, view.zoom, frame);
 }
 
 export function viewOfPlace(place: LatLon, from: MapView, frame: MapFrame): MapView {

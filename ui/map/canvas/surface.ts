@@ -12,7 +12,7 @@ export interface MapSurfaceProps {
   initialView: MapView;
   destination: MapView | null;
   position: LatLon | null;
-  onSettle(view: MapView): void;
+  onSettle(view: MapView, byUser: boolean): void;
   /** `pinId` is the crew whose name was hit, if any. */
   onPress(at: MapView, pinId: string | undefined): void;
   onReady(): void;

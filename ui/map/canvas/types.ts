@@ -59,6 +59,8 @@ export interface MapCamera {
   flyTo(place: LatLon): void;
   /** Pans only if the place is covered or out of sight. */
   reveal(place: LatLon): void;
+  /** After a panel opens or folds: fits the same area again, or follows the spot that the user had moved to. */
+  reframe(): void;
 }
 
 export interface MapCanvasProps extends MapContent {

@@ -24,7 +24,7 @@ export function useMapStyle(
     scheme: useScheme(),
     language: useWords().language,
     shapes: useAreaShapes(areas, chosen),
-    chosenBounds: chosen?.bbox ?? null,
+    chosen,
     serverUrl: useServices().api.baseUrl,
   });
   return useMemo(() => files && mapStyle({ ...scene, files }), [scene, files]);

@@ -74,7 +74,9 @@ export function openWebMap(
   };
 
   map.once('style.load', () => onOpen(webMap));
-  map.on('moveend', () => props().onSettle(toView(map.getCenter(), map.getZoom())));
+  map.on('moveend', ({ originalEvent }) =>
+    props().onSettle(toView(map.getCenter(), map.getZoom()), originalEvent !== undefined),
+  );
   map.on('click', (click) => props().onPress(toView(click.lngLat, map.getZoom()), pinAt(click.point)));
   map.on('sourcedata', ({ sourceId, isSourceLoaded }) => {
     if (sourceId === DOTS_SOURCE && isSourceLoaded) props().onReady();

@@ -15,6 +15,10 @@ const NO_DOTS = '{"type":"FeatureCollection","features":[]}';
 const ZOOMS = [4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14];
 /** Each step of radiative power adds this share to the radius. */
 const POWER_GROWTH = 0.25;
+/** A smaller dot is one pixel of colour, with no room for an outline. */
+const RIMMED_RADIUS = 1;
+/** A smaller dot shares its outline with those it touches: one each would turn a large fire brown. */
+const OUTLINED_RADIUS = 2.6;
 /** Dots of this radius stand apart, and have room for a glow. */
 const ROOMY_RADIUS = 3.4;
 
@@ -27,12 +31,20 @@ export function dotScale(count: number, spreadOver: Bbox): DotScale {
   const roughCount = 2 ** Math.round(Math.log2(Math.max(1, count)));
   const spacing = Math.sqrt(((right - left) * (bottom - top)) / roughCount);
   return (zoom) =>
-    between(0.56 * Math.sqrt(spacing * worldSize(zoom)), between(zoom - 8, 0.7, 5), between(zoom / 2, 5, 7));
+    between(
+      0.66 * Math.sqrt(spacing * worldSize(zoom)),
+      between(zoom - 8, 0.8, 5),
+      between(zoom / 2, 5.8, 7),
+    );
+}
+
+function zoomReaching(radius: number, scale: DotScale): number {
+  return ZOOMS.find((zoom) => scale(zoom) >= radius)!;
 }
 
 /** Further out than this the dots are a mass, and names must be drawn over them to be read at all. */
 export function roomyFromZoom(scale: DotScale): number {
-  return ZOOMS.find((zoom) => scale(zoom) >= ROOMY_RADIUS)!;
+  return zoomReaching(OUTLINED_RADIUS, scale) - 0.5;
 }
 
 export function dots(
@@ -47,7 +59,15 @@ export function dots(
     radius + extra,
     ['*', radius * POWER_GROWTH, ['get', 'power']],
   ];
-  const outlineWidth = (radius: number): number => between((radius - 1.1) * 0.42, 0.15, 1.8);
+  const outlineWidth = (radius: number): number =>
+    radius < OUTLINED_RADIUS ? 0 : Math.min(radius * 0.27, 1.8);
+  const outlineColor: ExpressionSpecification = [
+    'match',
+    ['get', 'dayNight'],
+    'N',
+    passOutlines.N,
+    passOutlines.D,
+  ];
   const shown = (severities: readonly Severity[]): ExpressionSpecification => [
     'all',
     has('severity', ...severities),
@@ -57,10 +77,10 @@ export function dots(
 
   // The glow draws the eye to a lone dot, and sets a night outline off from a dark ground.
   const glow: CircleLayerSpecification = {
-    id: 'dots-glow',
+    id: 'underDots-glow',
     type: 'circle',
     source: DOTS_SOURCE,
-    minzoom: roomyFromZoom(scale) - 1,
+    minzoom: zoomReaching(ROOMY_RADIUS, scale) - 1,
     filter: shown(SEVERITIES),
     paint: {
       'circle-radius': bySize((radius) =>
@@ -76,6 +96,21 @@ export function dots(
         severityColors.Low,
       ],
       'circle-opacity': bySize((radius) => (radius < ROOMY_RADIUS ? 0 : colors.glowOpacity)),
+    },
+  };
+  const sharedOutline: CircleLayerSpecification = {
+    id: 'underDots-outline',
+    type: 'circle',
+    source: DOTS_SOURCE,
+    minzoom: zoomReaching(RIMMED_RADIUS, scale) - 1,
+    maxzoom: zoomReaching(OUTLINED_RADIUS, scale),
+    filter: shown(SEVERITIES),
+    paint: {
+      'circle-radius': bySize((radius) =>
+        grown(radius, radius < OUTLINED_RADIUS ? 0.6 : outlineWidth(radius)),
+      ),
+      'circle-color': outlineColor,
+      'circle-opacity': bySize((radius) => between((radius - 0.7) * 0.55, 0, 1)),
     },
   };
   const leastSevereFirst = SEVERITIES.map((severity): CircleLayerSpecification => ({
@@ -94,6 +129,6 @@ export function dots(
   return {
     // A circle is not clipped at its tile's edge, so tiles need no overlap. Zoom 12 places a dot to a metre.
     sources: { [DOTS_SOURCE]: { type: 'geojson', data: data ?? NO_DOTS, buffer: 0, maxzoom: 12 } },
-    layers: [glow, ...leastSevereFirst],
+    layers: [glow, sharedOutline, ...leastSevereFirst],
   };
 }

@@ -1,7 +1,8 @@
 // The whole style, for the phone and the browser alike. It names no address that must answer before the dots
 // can be drawn: each part has sources of its own, and labels share none with dots or lines.
+import type { Area } from '@faodoi/core/areas/model';
 import type { DetailedMap } from '@faodoi/core/contract/tiles';
-import { NORTH_BBOX, type Bbox } from '@faodoi/core/coordinates/geometry';
+import { NORTH_BBOX } from '@faodoi/core/coordinates/geometry';
 import type { Language } from '@faodoi/core/i18n/language';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { mapColors } from '../../../../theme/map';
@@ -21,7 +22,7 @@ export interface MapScene extends Omit<MapContent, 'areas' | 'areaId'> {
   language: Language;
   files: MapFiles;
   shapes: AreaShapes | null;
-  chosenBounds: Bbox | null;
+  chosen: Pick<Area, 'id' | 'bbox'> | null;
   detailedMap: DetailedMap | null;
   serverUrl: string;
 }
@@ -39,9 +40,9 @@ function fontFaces({ fonts }: MapFiles): StyleSpecification['font-faces'] {
 }
 
 export function mapStyle(scene: MapScene): StyleSpecification {
-  const { baseMap, scheme, language, files, shapes, chosenBounds, detailedMap } = scene;
+  const { baseMap, scheme, language, files, shapes, chosen, detailedMap } = scene;
   const look: Look = { baseMap, scheme, language, colors: mapColors[baseMap][scheme] };
-  const scale = dotScale(scene.shownCount, chosenBounds ?? NORTH_BBOX);
+  const scale = dotScale(scene.shownCount, chosen?.bbox ?? NORTH_BBOX);
   const roomyFrom = roomyFromZoom(scale);
   const townsCoveredFrom = detailedMap && baseMap === 'street' ? detailStartZoom(detailedMap) : undefined;
 
@@ -50,8 +51,8 @@ export function mapStyle(scene: MapScene): StyleSpecification {
     overview(look, files, shapes !== null),
     detailedMap ? detail(look, detailedMap, scene.serverUrl) : NOTHING,
     margin(look),
-    shapes ? areas(look, shapes, chosenBounds !== null) : NOTHING,
-    shapes ? areaNames(look, shapes.labels, roomyFrom) : NOTHING,
+    shapes ? areas(look, shapes, chosen !== null) : NOTHING,
+    shapes ? areaNames(look, shapes.labels, roomyFrom, chosen?.id) : NOTHING,
     townNames(look, files.overview.towns, roomyFrom, townsCoveredFrom),
     marks(look, scene),
     team(look, scene.teamPins),

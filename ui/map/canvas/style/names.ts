@@ -1,6 +1,11 @@
 // Names of towns and areas. A province bears the name of its capital, so that town names it.
 import type { AreaLevel } from '@faodoi/core/areas/model';
-import type { LayerSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { THAI_PREFIXES } from '@faodoi/core/areas/names';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import { byZoom, has, slotOf, textPaint, type Look, type StylePart } from './parts';
 
 const LAST_ZOOM = 24;
@@ -48,7 +53,20 @@ export function townNames(
   };
 }
 
-export function areaNames({ language, colors }: Look, labels: string, roomyFrom: number): StylePart {
+export function areaNames(
+  { language, colors }: Look,
+  labels: string,
+  roomyFrom: number,
+  chosenId = '',
+): StylePart {
+  // The code of an area starts with the code of each area that holds it.
+  const isInside: ExpressionSpecification = [
+    'all',
+    ['>=', ['get', 'id'], chosenId],
+    ['<', ['get', 'id'], `${chosenId}~`],
+  ];
+  // The parts of a chosen area are named as soon as it fills a small screen.
+  const sooner = chosenId ? 0.5 : 0;
   const names = (level: AreaLevel, minzoom: number, maxzoom: number): SymbolLayerSpecification => ({
     id: `areaNames-${level}`,
     type: 'symbol',
@@ -57,18 +75,20 @@ export function areaNames({ language, colors }: Look, labels: string, roomyFrom:
     maxzoom,
     filter: has('level', level),
     layout: {
-      'text-field': language === 'th' ? ['get', 'nameTh'] : ['get', 'nameEn'],
+      'text-field':
+        language === 'th' ? ['concat', THAI_PREFIXES[level], ['get', 'nameTh']] : ['get', 'nameEn'],
       'text-font': [level === 'district' ? 'Strong' : 'Regular'],
       'text-size': byZoom([minzoom, 11], [minzoom + 4, 15]),
       'text-max-width': 8,
       'text-padding': 5,
+      'symbol-sort-key': ['case', isInside, 0, 1],
     },
-    paint: textPaint(colors.areaText, colors),
+    paint: { ...textPaint(colors.areaText, colors), 'text-opacity': ['case', isInside, 1, 0.55] },
   });
   return {
     sources: { areaNames: { type: 'geojson', data: labels, maxzoom: 10 } },
-    layers: [names('subdistrict', 8.4, LAST_ZOOM), names('district', 7, 11)].flatMap((layer) =>
-      aroundDots(layer, roomyFrom),
+    layers: [names('subdistrict', 8.4 - sooner, LAST_ZOOM), names('district', 6.85 - sooner, 11)].flatMap(
+      (layer) => aroundDots(layer, roomyFrom),
     ),
   };
 }

@@ -27,6 +27,7 @@ export const SLOTS = [
   'areaNames',
   'towns',
   'extents',
+  'underDots',
   'dots',
   'areaNamesOverDots',
   'townsOverDots',
