@@ -30,7 +30,7 @@ const MODIS_SATELLITE = /^(terra|aqua|t|a)$/i;
 
 /** NaN unless the text is a plain decimal in the range. `Number` alone would read a blank as zero. */
 function decimal(text: string, min: number, max: number): number {
-  const value = /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN;
+  const value = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
   return value >= min && value <= max ? value : NaN;
 }
 
@@ -43,7 +43,7 @@ export function parseUtcDate(text: string): number {
 function timeOfDay(hhmm: string): number {
   const hours = Math.floor(Number(hhmm) / 100);
   const minutes = Number(hhmm) % 100;
-  return /^\d{1,4}$/.test(hhmm) && hours < 24 && minutes < 60 ? hours * HOUR + minutes * MINUTE : NaN;
+  return /^\d{1,4}(\.0+)?$/.test(hhmm) && hours < 24 && minutes < 60 ? hours * HOUR + minutes * MINUTE : NaN;
 }
 
 /** The satellite is the one asked for, since FIRMS has spelled each in several ways. */

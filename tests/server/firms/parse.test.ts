@@ -32,6 +32,7 @@ test.each([
     `${HEADER.replace('bright_ti4', 'brightness').replace('bright_ti5', 'bright_t31')},type`,
     `${LINE.replace('2.0NRT', '2')},0`,
   ],
+  ['numbers written as floats', HEADER, LINE.replace(',603,', ',603.0,').replace('0.39', '3.9e-01')],
   ['columns in another order', reversed(HEADER), reversed(LINE)],
   ['a byte-order mark, CRLF and blank lines', `\ufeff${HEADER}\r`, `\r\n${LINE}\r\n\r\n`],
   [
