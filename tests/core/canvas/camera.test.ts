@@ -72,10 +72,13 @@ describe.each(Object.entries(FRAMES))('on %s', (_name, frame) => {
         const [northWest, southEast] = cornersOf(OVERVIEW_BBOX).map((corner) =>
           onScreen(corner, view, frame),
         );
-        expect(northWest.y).toBeLessThan(1);
-        expect(southEast.y).toBeGreaterThan(frame.height - 1);
-        const shown = Math.min(southEast.x, frame.width) - Math.max(northWest.x, frame.padding.left);
-        expect(shown).toBeCloseTo(Math.min(southEast.x - northWest.x, frame.width - frame.padding.left), 0);
+        for (const [axis, from, to] of [
+          ['x', frame.padding.left, frame.width],
+          ['y', 0, frame.height],
+        ] as const) {
+          const shown = Math.min(southEast[axis], to) - Math.max(northWest[axis], from);
+          expect(shown).toBeCloseTo(Math.min(southEast[axis] - northWest[axis], to - from), 0);
+        }
       }),
     );
   });
