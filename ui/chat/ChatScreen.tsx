@@ -7,7 +7,6 @@ import { useWords } from '../../state/hooks';
 import { chatSize } from '../../theme/chat';
 import { RequireRole } from '../account/RequireRole';
 import { ScreenGround } from '../Screen';
-import { Avatar } from './Avatar';
 import { ConnectionLine } from './ConnectionLine';
 import { NoticeOffer } from './NoticeOffer';
 import { NotLoaded } from './NotLoaded';
@@ -22,7 +21,7 @@ function OwnThread(): ReactNode {
   return (
     <ScreenGround>
       <View style={styles.column}>
-        <ThreadHeader title={t('chat.control')} avatar={<Avatar of={HeadsetIcon} />}>
+        <ThreadHeader title={t('chat.control')} glyph={HeadsetIcon}>
           <ConnectionLine />
         </ThreadHeader>
         {threadId ? (

@@ -1,10 +1,10 @@
 // One conversation and its composer, the same for a member and for control.
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useChatState, useConnection, useUserChat, useViewing } from '../../state/chat/hooks';
 import { useWords } from '../../state/hooks';
-import { space } from '../../theme';
+import { size, space, themedStyles } from '../../theme';
 import { Banner } from '../Banner';
 import { Composer } from './composer/Composer';
 import { MessageList } from './messages/MessageList';
@@ -17,6 +17,7 @@ interface ThreadProps {
 }
 
 export function Thread({ threadId, recipient, banner }: ThreadProps): ReactNode {
+  const styles = useStyles();
   const { t } = useWords();
   const { engine } = useUserChat();
   const offline = useConnection() === 'offline';
@@ -44,8 +45,8 @@ export function Thread({ threadId, recipient, banner }: ThreadProps): ReactNode 
     <View style={styles.thread}>
       {/* The gap appears only beside a banner that draws something. */}
       <View style={styles.banner}>
-        <View />
         {warning() ?? banner}
+        <View />
       </View>
       <MessageList threadId={threadId} />
       <Composer threadId={threadId} recipient={recipient} />
@@ -53,7 +54,12 @@ export function Thread({ threadId, recipient, banner }: ThreadProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   thread: { flex: 1 },
-  banner: { gap: space.sm, paddingHorizontal: space.md },
-});
+  banner: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderBottomWidth: size.hairline,
+    borderBottomColor: palette.hairline,
+  },
+}));

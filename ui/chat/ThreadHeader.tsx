@@ -1,8 +1,10 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../state/hooks';
-import { size, space, themedStyles } from '../../theme';
+import { corner, space, usePalette } from '../../theme';
+import { chatSize } from '../../theme/chat';
+import { Icon, type Glyph } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useGoBack } from '../useGoBack';
@@ -10,21 +12,25 @@ import { DeskContext } from './navigation';
 
 interface ThreadHeaderProps {
   title: string;
-  avatar?: ReactNode;
+  glyph?: Glyph;
   actions?: ReactNode;
   /** The lines under the title. */
   children?: ReactNode;
 }
 
-export function ThreadHeader({ title, avatar, actions, children }: ThreadHeaderProps): ReactNode {
-  const styles = useStyles();
+export function ThreadHeader({ title, glyph, actions, children }: ThreadHeaderProps): ReactNode {
   const { t } = useWords();
+  const { accentWash } = usePalette();
   const goBack = useGoBack();
   const { listBeside } = use(DeskContext);
   return (
     <View style={[styles.header, listBeside && styles.inColumn]}>
       {!listBeside && <IconButton glyph={CaretLeftIcon} label={t('common.back')} onPress={goBack} />}
-      {avatar && <View style={styles.avatar}>{avatar}</View>}
+      {glyph && (
+        <View style={[styles.avatar, { backgroundColor: accentWash }]}>
+          <Icon glyph={glyph} color="accent" filled />
+        </View>
+      )}
       <View style={styles.words}>
         <Text
           role="heading"
@@ -42,15 +48,16 @@ export function ThreadHeader({ title, avatar, actions, children }: ThreadHeaderP
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: space.sm,
-    borderBottomWidth: size.hairline,
-    borderBottomColor: palette.hairline,
-  },
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
   inColumn: { paddingLeft: space.gutter },
-  avatar: { marginRight: space.md },
+  avatar: {
+    width: chatSize.avatar,
+    height: chatSize.avatar,
+    marginRight: space.md,
+    borderRadius: corner.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   words: { flex: 1 },
-}));
+});

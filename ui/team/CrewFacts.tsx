@@ -27,7 +27,9 @@ export function UnitAndPosition({ crew: { unit, lastLocation } }: { crew: Crew }
       <View role="img" aria-label={t('team.lastPosition')}>
         <Icon glyph={MapPinIcon} size="sm" color={stale ? 'muted' : 'accent'} filled={!stale} />
       </View>
-      <Text variant="fine">{age}</Text>
+      <Text variant="fine" style={styles.age}>
+        {age}
+      </Text>
     </View>
   );
 }
@@ -47,5 +49,6 @@ export function CallButton({ crew: { fullName, phone }, urged }: { crew: Crew; u
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  age: { flexShrink: 0 },
   unit: { flexShrink: 1, marginRight: space.xs },
 });

@@ -5,12 +5,12 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useChatState } from '../../state/chat/hooks';
 import { useNow, useWords } from '../../state/hooks';
 import { describeDelay } from '../../state/team/ages';
 import { Banner } from '../Banner';
-import { useShowPlace } from '../chat/navigation';
+import { DeskContext, useShowPlace } from '../chat/navigation';
 import { NotLoaded } from '../chat/NotLoaded';
 import { Thread } from '../chat/Thread';
 import { ThreadHeader } from '../chat/ThreadHeader';
@@ -30,6 +30,7 @@ function UnseenBanner({ since, phone }: { since: string; phone: string }): React
 function CrewThread({ crew }: { crew: Crew }): ReactNode {
   const { t } = useWords();
   const showPlace = useShowPlace();
+  const { listBeside } = use(DeskContext);
   const { threadId, fullName, lastLocation } = crew;
   const unseenSince = useChatState(({ threads }) => threads[threadId]?.unseenSince);
   const phone = formatPhone(crew.phone);
@@ -49,9 +50,12 @@ function CrewThread({ crew }: { crew: Crew }): ReactNode {
     <>
       <ThreadHeader title={fullName} actions={actions}>
         <UnitAndPosition crew={crew} />
-        <Text selectable variant="fine">
-          {phone}
-        </Text>
+        {/* A desk cannot dial, so the number is there to read. */}
+        {listBeside && (
+          <Text selectable variant="fine">
+            {phone}
+          </Text>
+        )}
       </ThreadHeader>
       <Thread
         threadId={threadId}
@@ -67,13 +71,14 @@ export function CrewThreadScreen(): ReactNode {
   const router = useRouter();
   const { threadId } = useLocalSearchParams<{ threadId: string }>();
   const crew = useChatState(({ crews }) => crews[threadId]);
-  const listed = useChatState((state) => state.listed);
+  // A saved list may not know of a new crew yet.
+  const known = useChatState(({ current }) => current);
   const failure = useChatState(({ listFailure }) => listFailure);
   if (crew?.threadId) return <CrewThread key={threadId} crew={crew} />;
   return (
     <>
       <ThreadHeader title={t('chat.open')} />
-      {listed ? (
+      {known ? (
         <EmptyState
           glyph={UsersThreeIcon}
           title={t('team.goneTitle')}

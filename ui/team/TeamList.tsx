@@ -3,31 +3,27 @@ import { useGlobalSearchParams, useRouter } from 'expo-router';
 import { use, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useChatState, useConnection, useUserChat } from '../../state/chat/hooks';
+import { useChatState } from '../../state/chat/hooks';
 import { useWords } from '../../state/hooks';
 import { roster, type RosterItem } from '../../state/team/roster';
 import { size, space } from '../../theme';
-import { Banner } from '../Banner';
 import { DeskContext, useOpenThread } from '../chat/navigation';
-import { NoticeOffer } from '../chat/NoticeOffer';
 import { ScreenHeader } from '../ScreenHeader';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { CrewRow } from './CrewRow';
 import { NoCrews } from './NoCrews';
 import { ShowTeamButton } from './ShowTeamButton';
+import { TeamBanner } from './TeamBanner';
 
 const isCrew = (item: RosterItem | undefined): item is string => typeof item === 'string';
 
 export function TeamList(): ReactNode {
   const { t } = useWords();
   const router = useRouter();
-  const { engine } = useUserChat();
   const openThread = useOpenThread();
   const { listBeside } = use(DeskContext);
   const { threadId: openId } = useGlobalSearchParams();
-  const offline = useConnection() === 'offline';
-  const outdated = useChatState(({ listed, listFailure }) => listed && (offline || listFailure !== null));
 
   const [query, setQuery] = useState('');
   // A burst of messages sorts the list once, and never holds up typing.
@@ -57,16 +53,7 @@ export function TeamList(): ReactNode {
       />
       <View style={styles.tools}>
         <SearchField label={t('team.search')} value={query} onChangeText={setQuery} />
-        {outdated ? (
-          <Banner
-            tone="caution"
-            text={t('team.notLive')}
-            detail={offline ? t('chat.offline') : undefined}
-            action={{ label: t('common.retry'), onPress: engine.wake }}
-          />
-        ) : (
-          <NoticeOffer />
-        )}
+        <TeamBanner />
       </View>
       <FlatList
         data={items}

@@ -49,6 +49,7 @@ const en = {
 
   quickReplies: 'Quick replies',
   allReplies: 'Show all quick replies',
+  fold: 'Hide',
   sendPosition: 'Send my position',
   myPosition: 'My position at {{time}}',
   accuracy: '±{{metres}} m',
@@ -130,6 +131,7 @@ const th: typeof en = {
 
   quickReplies: 'ข้อความด่วน',
   allReplies: 'แสดงข้อความด่วนทั้งหมด',
+  fold: 'ซ่อน',
   sendPosition: 'ส่งพิกัดของฉัน',
   myPosition: 'ตำแหน่งของฉัน เวลา {{time}}',
   accuracy: '±{{metres}} ม.',

@@ -2,7 +2,6 @@ const en = {
   title: 'Team',
   crews: 'Crews',
   search: 'Search name, unit or phone',
-  hideLayer: 'Hide crews from the map',
   noPositions: 'No crew has sent a position yet',
 
   waiting: 'Waiting for an answer',
@@ -32,6 +31,7 @@ const en = {
   noMatchTitle: 'No crew matches',
   noMatchDetail: 'Try part of a name, a unit or a phone number.',
   notLive: 'This list may be out of date',
+  stranded: 'Messages not sent, because the crew’s account is closed: {{n}}',
   chooseTitle: 'Choose a crew',
   chooseDetail: 'Pick a row or a pin to read and answer their messages.',
   goneTitle: 'This conversation is not available',
@@ -48,7 +48,6 @@ const th: typeof en = {
   title: 'ทีม',
   crews: 'ชุดปฏิบัติการ',
   search: 'ค้นหาชื่อ หน่วยงาน หรือเบอร์',
-  hideLayer: 'ซ่อนชุดปฏิบัติการจากแผนที่',
   noPositions: 'ยังไม่มีชุดใดส่งตำแหน่ง',
 
   waiting: 'รอศูนย์ตอบ',
@@ -78,6 +77,7 @@ const th: typeof en = {
   noMatchTitle: 'ไม่พบชุดปฏิบัติการ',
   noMatchDetail: 'ลองพิมพ์บางส่วนของชื่อ หน่วยงาน หรือเบอร์โทร',
   notLive: 'รายการนี้อาจไม่เป็นปัจจุบัน',
+  stranded: 'ส่งไม่ได้ {{n}} ข้อความ เพราะบัญชีของชุดปฏิบัติการปิดแล้ว',
   chooseTitle: 'เลือกชุดปฏิบัติการ',
   chooseDetail: 'เลือกจากรายการหรือหมุดบนแผนที่ เพื่ออ่านและตอบข้อความ',
   goneTitle: 'เปิดการสนทนานี้ไม่ได้',

@@ -1,5 +1,6 @@
 // One-tap replies: a row that scrolls, and unfolds for a glove that cannot swipe.
 import { QUICK_REPLIES } from '@faodoi/core/chat/quickReplies';
+import { LinearGradient } from 'expo-linear-gradient';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
@@ -14,7 +15,8 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { feelChoice } from '../../../device/haptics';
 import { useChatState, useUserChat } from '../../../state/chat/hooks';
 import { useWords } from '../../../state/hooks';
-import { space } from '../../../theme';
+import { corner, space, usePalette } from '../../../theme';
+import { Button } from '../../Button';
 import type { Glyph } from '../../Icon';
 import { IconButton } from '../../IconButton';
 import { useIsWide } from '../../useIsWide';
@@ -48,6 +50,7 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
   const send = useSend();
   const sendPosition = useSendPosition();
   const wide = useIsWide();
+  const { ground } = usePalette();
   const crewWaits = useChatState(({ threads }) => Boolean(threads[threadId]?.waitingSince));
   const [unfolded, setUnfolded] = useState(false);
   const [locating, setLocating] = useState(false);
@@ -71,47 +74,70 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
     setUnfolded(!unfolded);
   }
 
-  if (hidden || (role === 'control' && !crewWaits)) return null;
-  const replies = role === 'member' ? (Object.keys(GLYPHS) as Reply[]) : (['acknowledged'] as const);
-  const foldable = role === 'member' && !wide;
-  const inOneRow = foldable && !unfolded;
-  return (
-    <View role="group" aria-label={t('chat.quickReplies')} style={styles.tray}>
-      <ScrollView
-        key={String(inOneRow)}
-        horizontal={inOneRow}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.pills, !inOneRow && styles.wrapped]}
-      >
-        {replies.map((reply) => (
-          <ActionPill
-            key={reply}
-            glyph={GLYPHS[reply]}
-            label={reply === 'position' ? t('chat.sendPosition') : QUICK_REPLIES[reply][language]}
-            busy={reply === 'position' && locating}
-            onPress={() => choose(reply)}
-            style={unfolded && styles.stretched}
+  const pill = (reply: Reply): ReactNode => (
+    <ActionPill
+      key={reply}
+      glyph={GLYPHS[reply]}
+      label={reply === 'position' ? t('chat.sendPosition') : QUICK_REPLIES[reply][language]}
+      busy={reply === 'position' && locating}
+      onPress={() => choose(reply)}
+      style={unfolded && [styles.cell, styles.tile]}
+    />
+  );
+
+  if (hidden) return null;
+  // One tap takes a crew that needs no more than that off the waiting list.
+  if (role === 'control') return crewWaits && <View style={styles.pills}>{pill('acknowledged')}</View>;
+
+  const pills = (Object.keys(GLYPHS) as Reply[]).map(pill);
+  const group = {
+    role: 'group',
+    'aria-label': t('chat.quickReplies'),
+    keyboardShouldPersistTaps: 'handled',
+  } as const;
+  if (wide || unfolded) {
+    return (
+      <ScrollView {...group} style={styles.tray} contentContainerStyle={[styles.pills, styles.wrapped]}>
+        {pills}
+        {unfolded && (
+          <Button
+            kind="link"
+            glyph={CaretDownIcon}
+            label={t('chat.fold')}
+            onPress={toggle}
+            style={styles.cell}
           />
-        ))}
+        )}
       </ScrollView>
-      {foldable && (
-        <IconButton
-          glyph={unfolded ? CaretDownIcon : SquaresFourIcon}
-          label={t('chat.allReplies')}
-          aria-expanded={unfolded}
-          onPress={toggle}
-          style={styles.toggle}
-        />
-      )}
+    );
+  }
+  return (
+    <View style={styles.folded}>
+      <ScrollView
+        {...group}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.pills}
+      >
+        {pills}
+      </ScrollView>
+      <LinearGradient colors={[`${ground}00`, ground]} start={[0, 0]} end={[1, 0]} style={styles.fade} />
+      <IconButton glyph={SquaresFourIcon} label={t('chat.allReplies')} onPress={toggle} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: { maxHeight: '60%', flexDirection: 'row', paddingTop: space.xs },
-  pills: { flexDirection: 'row', gap: space.sm, paddingLeft: space.md, paddingRight: space.sm },
+  folded: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: space.md },
+  fade: { alignSelf: 'stretch', width: space.gutter, marginLeft: -space.gutter, pointerEvents: 'none' },
+  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '65%' },
+  pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs },
   wrapped: { flexWrap: 'wrap' },
-  stretched: { flexGrow: 1, maxWidth: '100%' },
-  toggle: { alignSelf: 'flex-end', marginRight: space.md },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  tile: {
+    justifyContent: 'flex-start',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: corner.bubble,
+  },
 });

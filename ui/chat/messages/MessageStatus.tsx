@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.sm,
     paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
   },
   left: { justifyContent: 'flex-start' },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.hair },

@@ -39,7 +39,7 @@ export function PhotoBubble({ row, onOpen }: { row: ThreadRow; onOpen: () => voi
       {uri !== undefined && (
         <Image testID="photo" source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       )}
-      {row.unsent?.status === 'sending' && (
+      {row.unsent?.status === 'sending' && row.unsent.progress > 0 && (
         <View style={styles.track}>
           <View style={[styles.progress, { width: `${row.unsent.progress * 100}%` }]} />
         </View>
