@@ -18,14 +18,19 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy, capturedAt: timestamp };
 }
 
-async function ifRecent(reading: Promise<Location.LocationObject | null>): Promise<Fix | null> {
+function ifRecent(fix: Fix | null): Fix | null {
+  return fix && Math.abs(Date.now() - fix.capturedAt) <= MAX_FIX_AGE_MS ? fix : null;
+}
+
+async function recentFix(reading: Promise<Location.LocationObject | null>): Promise<Fix | null> {
   const location = await reading.catch(() => null);
-  return location && Math.abs(Date.now() - location.timestamp) <= MAX_FIX_AGE_MS ? toFix(location) : null;
+  return location && ifRecent(toFix(location));
 }
 
 function freshReading(): Promise<Location.LocationObject | null> {
   // expo-location has no timeout, and lets a browser answer with a cached fix of any age unless told otherwise.
-  const options = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+  // It cannot be told 0: while a watch is running, Chromium would then answer only once the device moves.
+  const options = { accuracy: Location.Accuracy.High, maximumAge: MINUTE };
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     void Location.getCurrentPositionAsync(options)
@@ -43,11 +48,14 @@ export function isLocationAllowed(): Promise<boolean> {
 }
 
 /** Asks for permission, then takes one high-accuracy fix, or else the last known one if that is recent. */
-export async function takeFix(): Promise<FixResult> {
+export async function takeFix(lastWatched: Fix | null = null): Promise<FixResult> {
   const permission = await Location.requestForegroundPermissionsAsync().catch(() => null);
   // A browser that is allowed but finds no position reports the status "granted" with `granted` false.
   if (!permission?.granted && permission?.status !== 'granted') return { outcome: 'denied' };
-  const fix = (await ifRecent(freshReading())) ?? (await ifRecent(Location.getLastKnownPositionAsync()));
+  const fix =
+    (await recentFix(freshReading())) ??
+    ifRecent(lastWatched) ??
+    (await recentFix(Location.getLastKnownPositionAsync()));
   return fix ? { outcome: 'found', fix } : { outcome: 'unavailable' };
 }
 

@@ -22,7 +22,7 @@ export function createPosition(presence: Presence): Position {
   return {
     ...store,
     async locate() {
-      const result = await takeFix();
+      const result = await takeFix(store.getState().fix);
       setAllowed(result.outcome !== 'denied');
       if (result.outcome === 'found') store.setState({ fix: result.fix });
       return result;
