@@ -5,6 +5,7 @@ const light = {
   /** Idle pills and wells inside a card. */
   well: '#F1EBDF',
   glass: 'rgba(255, 255, 255, 0.95)',
+  glassRim: 'transparent',
   scrim: 'rgba(6, 16, 36, 0.55)',
   hairline: 'rgba(12, 37, 71, 0.1)',
   pressed: 'rgba(12, 37, 71, 0.07)',
@@ -36,6 +37,7 @@ const dark: Palette = {
   card: '#0C2547',
   well: '#18365E',
   glass: 'rgba(12, 37, 71, 0.95)',
+  glassRim: 'rgba(255, 255, 255, 0.24)',
   scrim: 'rgba(2, 6, 16, 0.7)',
   hairline: 'rgba(255, 255, 255, 0.12)',
   pressed: 'rgba(255, 255, 255, 0.08)',

@@ -13,6 +13,7 @@ import { useServices } from '../../state/services';
 import { palettes, SchemeContext } from '../../theme';
 import { fontFiles } from '../../theme/fonts';
 import { SignOutNavigation } from '../account/SignOutNavigation';
+import { NoticeNavigation } from '../chat/NoticeNavigation';
 import { ToastHost } from './ToastHost';
 
 export function AppShell(): ReactNode {
@@ -39,6 +40,7 @@ export function AppShell(): ReactNode {
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
         <ToastHost />
         <SignOutNavigation />
+        <NoticeNavigation />
       </GestureHandlerRootView>
     </SchemeContext>
   );
