@@ -51,7 +51,7 @@ export function unpackPoints(text: string): number[] {
   let count = 0;
   let folded = 0;
   let weight = 1;
-  for (let at = 0; at < text.length; at++) {
+  for (let at = 0, end = text.length; at < end; at++) {
     const code = text.charCodeAt(at);
     const symbol = code - (code > BACKSLASH ? FIRST + 1 : FIRST);
     if (symbol >= BASE) {

@@ -13,28 +13,51 @@ interface Candidate {
   south: number;
   east: number;
   north: number;
-  /** For each band, its edges as lower y, upper y, x at the lower y, and slope. Built when first asked. */
-  bands: number[][] | undefined;
+  /** For each band of latitude, the boundary that passes through it. Built when first asked. */
+  bands: Stretch[][] | undefined;
 }
 
-function bandEdges({ south, north }: Candidate, arcs: (readonly number[])[]): number[][] {
-  const bands = Array.from({ length: ((north - south) >> BAND_BITS) + 1 }, (): number[] => []);
+/** Part of an arc: `first` and `last` are where its end points' y values lie in `points`. */
+interface Stretch {
+  points: readonly number[];
+  first: number;
+  last: number;
+}
+
+function splitIntoBands({ south, north }: Candidate, arcs: (readonly number[])[]): Stretch[][] {
+  const bands: Stretch[][] = [];
+  for (let band = 0; band <= (north - south) >> BAND_BITS; band++) bands[band] = [];
   for (const points of arcs) {
-    for (let at = 2; at < points.length; at += 2) {
-      // Both neighbours see a shared edge the same way up, so a point on it falls in exactly one of them.
-      const lower = points[at - 1]! < points[at + 1]! ? at - 2 : at;
-      const upper = lower === at ? at - 2 : at;
-      const low = points[lower + 1]!;
-      const high = points[upper + 1]!;
-      if (low === high) continue;
-      const x = points[lower]!;
-      const slope = (points[upper]! - x) / (high - low);
-      const last = (high - 1 - south) >> BAND_BITS;
-      for (let band = (low - south) >> BAND_BITS; band <= last; band++)
-        bands[band]!.push(low, high, x, slope);
+    const end = points.length;
+    let first = 1;
+    let band = (points[first]! - south) >> BAND_BITS;
+    for (let at = 3; at < end; at += 2) {
+      const next = (points[at]! - south) >> BAND_BITS;
+      for (; band !== next; band += band < next ? 1 : -1) {
+        bands[band]!.push({ points, first, last: at });
+        first = at - 2;
+      }
     }
+    bands[band]!.push({ points, first, last: end - 1 });
   }
   return bands;
+}
+
+/** Neighbours do the same sums on a shared edge, so a point on it falls in exactly one of them. */
+function encloses(stretches: Stretch[], x: number, y: number): boolean {
+  let inside = false;
+  for (let next = 0, count = stretches.length; next < count; next++) {
+    const { points, first, last } = stretches[next]!;
+    let above = points[first]! > y;
+    for (let at = first + 2; at <= last; at += 2) {
+      if (points[at]! > y === above) continue;
+      above = !above;
+      const startX = points[at - 3]!;
+      const startY = points[at - 2]!;
+      if (x < startX + ((y - startY) * (points[at - 1]! - startX)) / (points[at]! - startY)) inside = !inside;
+    }
+  }
+  return inside;
 }
 
 export function createLookup(
@@ -76,15 +99,8 @@ export function createLookup(
     for (let next = 0, count = candidates.length; next < count; next++) {
       const candidate = candidates[next]!;
       if (x < candidate.west || x > candidate.east || y < candidate.south || y > candidate.north) continue;
-      candidate.bands ??= bandEdges(candidate, arcsOf(candidate.area));
-      const edges = candidate.bands[(y - candidate.south) >> BAND_BITS]!;
-      let inside = false;
-      for (let at = 0, end = edges.length; at < end; at += 4) {
-        const low = edges[at]!;
-        if (y >= low && y < edges[at + 1]! && x < edges[at + 2]! + (y - low) * edges[at + 3]!)
-          inside = !inside;
-      }
-      if (inside) return candidate.area.index;
+      candidate.bands ??= splitIntoBands(candidate, arcsOf(candidate.area));
+      if (encloses(candidate.bands[(y - candidate.south) >> BAND_BITS]!, x, y)) return candidate.area.index;
     }
     return OUTSIDE;
   };

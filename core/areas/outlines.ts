@@ -28,13 +28,14 @@ const feature = (
 ): string =>
   `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":{"type":"${type}","coordinates":${coordinates}}}`;
 
-function positionsOf(areas: Areas, arc: number): string[] {
+/** An arc's positions, without the brackets around them all, and without the first `skipped`. */
+function positionsOf(areas: Areas, arc: number, skipped = 0): string {
   const points = areas.arc(arc < 0 ? ~arc : arc);
-  const positions = [];
-  for (let at = 0; at < points.length; at += 2) {
-    positions.push(`[${points[at]}${IN_DEGREES},${points[at + 1]}${IN_DEGREES}]`);
-  }
-  return arc < 0 ? positions.reverse() : positions;
+  const between = `${IN_DEGREES},`;
+  const pairs = [];
+  for (let at = 0; at < points.length; at += 2) pairs[at / 2] = points[at] + between + points[at + 1];
+  if (arc < 0) pairs.reverse();
+  return `[${pairs.slice(skipped).join(`${IN_DEGREES}],[`)}${IN_DEGREES}]`;
 }
 
 export function* outlinesJson(areas: Areas): Work<string> {
@@ -43,7 +44,7 @@ export function* outlinesJson(areas: Areas): Work<string> {
   // An area comes before those inside it, so a line is first met at the highest level that it divides.
   for (const area of [null, ...areas.all]) {
     const fresh = arcsIn(areas.shapeOf(area)).filter((arc) => !drawn.has(arc) && drawn.add(arc));
-    const lines = fresh.map((arc) => list(positionsOf(areas, arc)));
+    const lines = fresh.map((arc) => `[${positionsOf(areas, arc)}]`);
     if (lines.length > 0)
       features.push(feature({ level: area?.level ?? 'north' }, 'MultiLineString', list(lines)));
     yield;
@@ -65,7 +66,7 @@ export function* labelsJson(areas: Areas): Work<string> {
 /** The whole north, for null. */
 export function chosenAreaJson(areas: Areas, area: Area | null): string {
   const ringOf = (arcs: number[]): string =>
-    list(arcs.flatMap((arc, at) => positionsOf(areas, arc).slice(at === 0 ? 0 : 1)));
+    list(arcs.map((arc, at) => positionsOf(areas, arc, at === 0 ? 0 : 1)));
   const polygons = areas.shapeOf(area).map((rings) => rings.map(ringOf));
   const around = [WORLD, ...polygons.map((rings) => rings[0]!)];
   const holes = polygons.flatMap((rings) => rings.slice(1)).map((hole) => [hole]);

@@ -16,10 +16,9 @@ const foldedNames = new WeakMap<Area, string>();
 /** 0 for a whole name, 1 for its start, 2 for a part inside it, and -1 for no match. */
 function closeness(area: Area, needle: string): number {
   let names = foldedNames.get(area);
-  if (names === undefined)
-    foldedNames.set(area, (names = ` ${searchKey(area.nameTh)} ${searchKey(area.nameEn)} `));
+  if (names === undefined) foldedNames.set(area, (names = searchKey(`|${area.nameTh}|${area.nameEn}|`)));
   if (!names.includes(needle)) return -1;
-  return names.includes(` ${needle} `) ? 0 : names.includes(` ${needle}`) ? 1 : 2;
+  return names.includes(`|${needle}|`) ? 0 : names.includes(`|${needle}`) ? 1 : 2;
 }
 
 /**

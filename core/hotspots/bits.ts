@@ -39,12 +39,8 @@ export function createBitWriter(): BitWriter {
   let held = 0;
   let heldBits = 0;
 
+  /** At most 24 bits, so that they fit beside the 7 that may be waiting. */
   function put(value: number, width: number): void {
-    if (width > 16) {
-      put(value >>> 16, width - 16);
-      put(value & 0xffff, 16);
-      return;
-    }
     held = (held << width) | value;
     for (heldBits += width; heldBits >= 8; heldBits -= 8) bytes[length++] = held >>> (heldBits - 8);
   }
@@ -58,9 +54,9 @@ export function createBitWriter(): BitWriter {
         bytes = larger;
       }
       const code = zigzag(value) + (1 << order);
-      const digits = digitsOf(code);
-      put(0, digits - 1 - order);
-      put(code, digits);
+      let width = 2 * digitsOf(code) - 1 - order;
+      for (; width > 24; width -= 8) put(width > 39 ? 0 : (code >>> (width - 8)) & 0xff, 8);
+      put(code & ((1 << width) - 1), width);
     },
     finish() {
       put(0, 7);

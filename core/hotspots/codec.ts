@@ -8,7 +8,7 @@ import { inChunks, runNow, type Work } from '../work/slices';
 import { cheapestOrder, createBitReader, createBitWriter, type BitReader, type BitWriter } from './bits';
 import { readFreshness, writeFreshness } from './codecFreshness';
 import { blankColumns, type Field, type HotspotColumns, type Rows } from './columns';
-import { passesOf } from './passes';
+import { MAX_PASS_ROWS, passesOf } from './passes';
 
 export const HOTSPOTS_MEDIA_TYPE = 'application/vnd.faodoi.hotspots';
 
@@ -36,6 +36,8 @@ const PER_ROW = Object.keys(MEAN_ORDERS) as (keyof typeof MEAN_ORDERS)[];
 /** A column's form is its order + 1, negative for offsets from the mean, or this when all values are the mean. */
 const CONSTANT = 0;
 
+const scratch = new Int32Array(2 * MAX_PASS_ROWS);
+
 type Column = HotspotColumns[Field];
 
 /** Adler-32, as in zlib. Its sums cannot overflow within a chunk. */
@@ -49,17 +51,25 @@ function* checksum(bytes: Uint8Array): Work<number> {
   return high * 0x10000 + low;
 }
 
+function meanOf(column: Column, rows: Rows): number {
+  let sum = 0;
+  for (let at = 0; at < rows.length; at++) sum += column[rows[at]!]!;
+  return Math.round(sum / rows.length);
+}
+
 /** As steps from the row before, which suits neighbours, or as offsets from the mean. */
 function writeColumn({ write }: BitWriter, column: Column, rows: Rows, mean: number): void {
-  const offsets = new Int32Array(rows.length);
-  const steps = new Int32Array(rows.length);
+  const offsets = scratch.subarray(0, rows.length);
+  const steps = scratch.subarray(rows.length, 2 * rows.length);
+  let varies = 0;
   for (let at = 0, previous = mean; at < rows.length; at++) {
     const value = column[rows[at]!]!;
     offsets[at] = value - mean;
     steps[at] = value - previous;
+    varies |= value - mean;
     previous = value;
   }
-  if (offsets.every((offset) => offset === 0)) return write(CONSTANT, ORDERS.form);
+  if (!varies) return write(CONSTANT, ORDERS.form);
 
   const [asSteps, asOffsets] = [cheapestOrder(steps), cheapestOrder(offsets)];
   const stepwise = asSteps.bits < asOffsets.bits;
@@ -78,7 +88,7 @@ function readColumn(read: BitReader, values: Column, mean: number): void {
 }
 
 /** Encodes the given rows, which must be in rising order. */
-export function encodeHotspots(columns: HotspotColumns, rows: Rows, freshness: Freshness): Uint8Array {
+export function* encodeInSlices(columns: HotspotColumns, rows: Rows, freshness: Freshness): Work<Uint8Array> {
   const writer = createBitWriter();
   writeFreshness(writer, freshness);
   writer.write(rows.length, ORDERS.count);
@@ -92,20 +102,25 @@ export function encodeHotspots(columns: HotspotColumns, rows: Rows, freshness: F
     const members = rows.subarray(from, to);
     PER_ROW.forEach((field, at) => {
       const column = columns[field];
-      const mean = Math.round(members.reduce((sum, row) => sum + column[row]!, 0) / members.length);
+      const mean = meanOf(column, members);
       writer.write(mean - means[at]!, MEAN_ORDERS[field]);
       writeColumn(writer, column, members, mean);
       means[at] = mean;
     });
     lastMinute = minute;
+    yield;
   }
 
   const codes = writer.finish();
   const body = new Uint8Array(HEADER_BYTES + codes.length);
   body.set(SIGNATURE);
-  new DataView(body.buffer).setUint32(SIGNATURE.length, runNow(checksum(codes)));
+  new DataView(body.buffer).setUint32(SIGNATURE.length, yield* checksum(codes));
   body.set(codes, HEADER_BYTES);
   return body;
+}
+
+export function encodeHotspots(columns: HotspotColumns, rows: Rows, freshness: Freshness): Uint8Array {
+  return runNow(encodeInSlices(columns, rows, freshness));
 }
 
 /** Throws on anything but a whole body of this version. */

@@ -5,7 +5,7 @@ import type { HotspotColumns, Rows } from './columns';
 import { roundOf, type Round } from './rounds';
 
 /** A longer pass is given in parts, so that work can pause between them. */
-const MAX_PASS_ROWS = 2048;
+export const MAX_PASS_ROWS = 2048;
 
 /** A stretch of `rows` with one satellite and one minute. */
 export interface Pass {
