@@ -28,13 +28,14 @@ export async function publish(db: Database, channel: Channel, payload: string): 
 export async function openBus(url: string, log: FastifyBaseLogger): Promise<Bus> {
   const events = new EventEmitter();
   const closing = new AbortController();
-  const pause = (ms: number): Promise<void> =>
-    sleep(ms, undefined, { signal: closing.signal }).catch(() => {});
+  const pause = (ms: number, ...cutShort: AbortSignal[]): Promise<void> =>
+    sleep(ms, undefined, { signal: AbortSignal.any([closing.signal, ...cutShort]) }).catch(() => {});
   let listening = false;
 
   async function listenUntilLost(): Promise<void> {
     const client = new pg.Client({ ...connectionOptions(url), query_timeout: HEARTBEAT_MS });
-    const dropped = new Promise((resolve) => client.on('error', resolve));
+    const dropped = new AbortController();
+    client.on('error', () => dropped.abort());
     client.on('notification', ({ channel, payload }) => events.emit(channel, payload));
     try {
       await client.connect();
@@ -44,7 +45,7 @@ export async function openBus(url: string, log: FastifyBaseLogger): Promise<Bus>
       // A half-open connection raises no error until something is sent over it.
       while (!closing.signal.aborted) {
         await client.query('select 1');
-        await Promise.race([dropped, pause(HEARTBEAT_MS)]);
+        await pause(HEARTBEAT_MS, dropped.signal);
       }
     } catch (err) {
       if (listening) log.warn({ err }, 'lost the database listener');

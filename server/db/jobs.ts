@@ -1,9 +1,13 @@
 // Recurring work, queued in PostgreSQL so that one process runs it however many there are.
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
-import type { Pool } from 'pg';
+import type { Pool, QueryResult } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Database } from './connection';
+import { isDatabaseOutage } from './outage';
+
+const RETRY_MS = 500;
 
 export interface RecurringJob {
   name: string;
@@ -22,9 +26,23 @@ export interface Jobs {
 }
 
 export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger): Promise<Jobs> {
-  const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
-  boss.on('error', (err) => log.warn({ err }, 'the job queue had an error'));
   const stopping = new AbortController();
+
+  // pg-boss does not await the query that completes a job, so a failure there would end the process and
+  // leave the job marked as running. Its queries therefore wait out an outage.
+  async function executeSql(text: string, values: unknown[]): Promise<QueryResult> {
+    for (;;) {
+      try {
+        return await pool.query(text, values);
+      } catch (error) {
+        if (!isDatabaseOutage(error) || stopping.signal.aborted) throw error;
+        await sleep(RETRY_MS);
+      }
+    }
+  }
+
+  const boss = new PgBoss({ db: { executeSql } });
+  boss.on('error', (err) => log.warn({ err }, 'the job queue had an error'));
   const jobs: RecurringJob[] = [];
 
   // Two processes that create pg-boss's tables at once can deadlock, so they take turns.
