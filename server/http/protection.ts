@@ -1,15 +1,16 @@
 // Security headers, allowed origins and the limiter that routes opt into with `config.rateLimit`.
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fp from 'fastify-plugin';
+import helmet from 'helmet';
 import { Refusal } from './Refusal';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 export const protection = fp(async (app) => {
-  await app.register(helmet, {
+  // Built once: @fastify/helmet parses the policy again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,6 +27,10 @@ export const protection = fp(async (app) => {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
+
   if (app.settings.ALLOWED_ORIGINS.length > 0) {
     await app.register(cors, {
       origin: app.settings.ALLOWED_ORIGINS,
