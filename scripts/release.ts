@@ -4,14 +4,14 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import serverManifest from '../server/package.json';
+import manifest from '../package.json';
 import { exportWebApp, PROJECT_DIR } from './expo';
 
 /** With these, `npm ci` in the built folder installs the server's libraries at their locked versions. */
-const MANIFESTS = ['package.json', 'package-lock.json', '.npmrc', 'core/package.json', 'server/package.json'];
+const MANIFESTS = ['package-lock.json', '.npmrc', 'core/package.json', 'server/package.json'];
 const COMPRESSIBLE = /\.(html|m?js|css|json|geojson|ttf|pbf|ico|webmanifest)$/;
 
-/** Writes server.mjs and admin.mjs. Our own code is bundled in; the server's libraries stay outside. */
+/** Writes server.mjs and admin.mjs. Only the libraries with native code stay outside them. */
 export async function bundleServer(outputDir: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_DIR,
@@ -22,7 +22,9 @@ export async function bundleServer(outputDir: string): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(serverManifest.dependencies).filter((name) => !name.startsWith('@faodoi/')),
+    external: ['sharp', '@node-rs/argon2'],
+    // The bundled CommonJS libraries still require Node's own modules.
+    banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
   });
 }
 
@@ -46,4 +48,6 @@ export async function buildRelease(outputDir: string): Promise<void> {
   await exportWebApp(webDir);
   await precompress(webDir);
   for (const name of MANIFESTS) await cp(join(PROJECT_DIR, name), join(outputDir, name));
+  const scripts = { start: 'node server.mjs', admin: 'node admin.mjs' };
+  await writeFile(join(outputDir, 'package.json'), JSON.stringify({ ...manifest, scripts }, null, 2));
 }
