@@ -30,15 +30,29 @@ function detectionFields(
   columns: HotspotColumns,
   row: number,
 ): Record<(typeof DETECTION_HEADINGS)[number], Cell> {
-  const { time, ...hotspot } = hotspotAt(columns, row);
+  const hotspot = hotspotAt(columns, row);
   const utm = toUtm(hotspot);
-  return Object.assign(hotspot, {
-    timeBangkok: new Date(time + BANGKOK_OFFSET).toISOString().slice(0, 19).replace('T', ' '),
-    round: roundKind(roundOf(time)),
+  return {
+    id: hotspot.id,
+    lat: hotspot.lat,
+    lon: hotspot.lon,
+    satellite: hotspot.satellite,
+    acqDate: hotspot.acqDate,
+    acqTimeUtc: hotspot.acqTimeUtc,
+    timeBangkok: new Date(hotspot.time + BANGKOK_OFFSET).toISOString().slice(0, 19).replace('T', ' '),
+    round: roundKind(roundOf(hotspot.time)),
+    confidence: hotspot.confidence,
+    severity: hotspot.severity,
+    dayNight: hotspot.dayNight,
+    brightTi4: hotspot.brightTi4,
+    brightTi5: hotspot.brightTi5,
+    frp: hotspot.frp,
+    scan: hotspot.scan,
+    track: hotspot.track,
     utmZone: utm.zone + utm.band,
     utmEasting: Math.round(utm.easting),
     utmNorthing: Math.round(utm.northing),
-  });
+  };
 }
 
 function placeFields(path: Area[]): Record<string, Cell> {
