@@ -36,7 +36,8 @@ export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger)
         return await pool.query(text, values);
       } catch (error) {
         if (!isDatabaseOutage(error) || stopping.signal.aborted) throw error;
-        await sleep(RETRY_MS);
+        // Shutdown cuts the wait short, so the last try comes before the pool is closed.
+        await sleep(RETRY_MS, undefined, { signal: AbortSignal.any([stopping.signal]) }).catch(() => {});
       }
     }
   }
