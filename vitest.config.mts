@@ -28,6 +28,17 @@ export default defineConfig({
           expect: { poll: { timeout: 30_000 } },
         },
       },
+      {
+        test: {
+          name: 'release',
+          include: ['tests/release/**/*.test.ts'],
+          maxWorkers: 2,
+          sequence: { groupOrder: 2 },
+          testTimeout: 300_000,
+          // Metro bundles three platforms, perhaps from a cold cache.
+          hookTimeout: 1_200_000,
+        },
+      },
     ],
   },
 });
