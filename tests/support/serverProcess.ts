@@ -1,5 +1,5 @@
 // The production server as a process of its own, for tests and benchmarks that kill it or weigh it.
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -11,11 +11,27 @@ import type { Environment } from '../../server/settings';
 import { startHotspotDefaults } from './hotspots';
 import { createStorage } from './server';
 
+const FATAL = '"level":60';
+
+/** Waits for a starting server to print this, and discards what it prints afterwards. */
+export async function untilOutput(child: ChildProcess, pattern: RegExp) {
+  let log = '';
+  const match = await new Promise<RegExpExecArray>((resolve, reject) => {
+    child.once('close', () => reject(new Error(`The server did not start. ${log}`)));
+    child.stdout!.on('data', (text) => {
+      const found = pattern.exec((log += text));
+      if (found) resolve(found);
+    });
+  });
+  child.stdout!.removeAllListeners('data').resume();
+  return match;
+}
+
 /** A migrated database, and any number of server processes on it. */
 export async function createCluster(env: Environment = {}) {
-  // Inside the server's package, where the bundle finds its libraries.
-  await mkdir(join(PROJECT_DIR, 'server/dist'), { recursive: true });
-  const bundleDir = await mkdtemp(join(PROJECT_DIR, 'server/dist/bundle-'));
+  // Inside the checkout, where the bundle finds its libraries.
+  await mkdir(join(PROJECT_DIR, 'var'), { recursive: true });
+  const bundleDir = await mkdtemp(join(PROJECT_DIR, 'var/server-'));
   await bundleServer(bundleDir);
   const [storage, defaults] = await Promise.all([createStorage(), startHotspotDefaults()]);
   const { db, pool } = await connect(storage.env.DATABASE_URL, 1);
@@ -39,15 +55,8 @@ export async function createCluster(env: Environment = {}) {
     const kill = () => (child.kill('SIGKILL'), exited);
     kills.push(kill);
 
-    let log = '';
-    const url = await new Promise<string>((resolve, reject) => {
-      void exited.then(() => reject(new Error(`The server did not start. ${log}`)));
-      child.stdout.on('data', (text) => {
-        const address = /listening at (http:[^"]+)"/.exec((log += text))?.[1];
-        if (address) resolve(address);
-      });
-    });
-    child.stdout.removeAllListeners('data').resume();
+    const [, url = ''] = await untilOutput(child, /listening at (http:[^"]+)"/);
+    child.stdout.on('data', (lines) => lines.includes(FATAL) && process.stderr.write(lines));
     return { url, child, kill };
   }
 
