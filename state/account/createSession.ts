@@ -107,6 +107,14 @@ export function createSession(base: BaseServices): Session {
     if (getState().token) await takeProfile({}).catch(() => {});
   }
 
+  async function followOtherTab(): Promise<void> {
+    const before = deviceOwner();
+    await saved.reload();
+    // That tab has removed the last user's data, but this one may have written more before it heard.
+    if (before && before.userId !== deviceOwner()?.userId)
+      await leftovers.remove(before.userId).catch(() => {});
+  }
+
   function catchUp(): void {
     const { online, foreground } = presence.getState();
     if (online && foreground) void Promise.all([refresh(), leftovers.revoke()]);
@@ -133,7 +141,7 @@ export function createSession(base: BaseServices): Session {
       void leftovers.erase();
       catchUp();
       return stopAll([
-        watchTokenRecord(() => void saved.reload().then(leftovers.erase)),
+        watchTokenRecord(() => void followOtherTab()),
         presence.subscribe(
           (now, before) =>
             (now.online !== before.online || now.foreground !== before.foreground) && catchUp(),

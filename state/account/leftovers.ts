@@ -14,12 +14,14 @@ export interface UserData {
 export interface Leftovers {
   addUserData(data: UserData): void;
   countUnsent(userId: string): Promise<number>;
+  remove(userId: string): Promise<unknown>;
   erase(): Promise<void>;
   revoke(): Promise<void>;
 }
 
 export function createLeftovers(saved: SavedSignIn, signedOutApi: Api): Leftovers {
   const stored: UserData[] = [];
+  const remove = (userId: string): Promise<unknown> => Promise.all(stored.map((data) => data.remove(userId)));
 
   async function workOff(
     list: 'toRevoke' | 'toErase',
@@ -47,7 +49,8 @@ export function createLeftovers(saved: SavedSignIn, signedOutApi: Api): Leftover
       const counts = await Promise.all(stored.map((data) => data.countUnsent(userId)));
       return counts.reduce((sum, count) => sum + count, 0);
     },
-    erase: () => workOff('toErase', (userId) => Promise.all(stored.map((data) => data.remove(userId)))),
+    remove,
+    erase: () => workOff('toErase', remove),
     revoke: () => workOff('toRevoke', revokeToken),
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { endSessions } from '../../../server/accounts/sessions';
-import { createMember } from '../../support/accounts';
+import { createMember, createOperator } from '../../support/accounts';
 import { logInWithForm, signInDevice } from '../../support/signIn';
 import { accountSite, button, confirm, field, ON_THE_RIDGE, shown } from './harness';
 
@@ -16,7 +16,6 @@ async function memberOnProfile() {
 
 test('a 401 leads to Login, with the username filled in and the map behind it', async () => {
   const { member, page } = await memberOnProfile();
-  await field(page, 'Full name').fill('Half-typed');
   await endSessions(app.db, member.userId);
   await page.reload();
   await shown(page, 'Your sign-in has ended');
@@ -64,4 +63,52 @@ test('two tabs are always the same user', async () => {
   await shown(other, '18.19393, 98.58770');
   expect(await field(other, 'Full name').inputValue()).toBe('Pai crew');
   expect(await reportsOf(next)).toHaveLength(1);
+});
+
+test('a protected screen opened by its address leads to Login or "Not allowed"', async () => {
+  const { page } = await newDevice();
+  const thread = '/crews/00000000-0000-4000-8000-000000000001';
+  for (const path of ['/profile', '/chat', '/crews', thread]) {
+    await page.goto(path);
+    await page.waitForURL('/login');
+  }
+  const [member, operator] = [await createMember(app), await createOperator(app)];
+  for (const [user, path] of [
+    [member, '/crews'],
+    [member, thread],
+    [operator, '/chat'],
+  ] as const) {
+    await signInDevice(page, user);
+    await page.goto(path);
+    expect(await page.getByRole('heading').textContent(), path).toBe('Not allowed');
+  }
+});
+
+test('an unsent message is warned of at logout and to the next user, and outlives a 401', async () => {
+  const [member, next] = [await createMember(app), await createMember(app)];
+  const { page } = await newDevice();
+  let chatReachable = false;
+  await page.routeWebSocket(/\/ws/, (socket) => (chatReachable ? socket.connectToServer() : socket.close()));
+  await signInDevice(page, member);
+  await page.goto('/chat');
+  await field(page, 'Message').fill('Need reinforcements at the ridge');
+  await button(page, 'Send').click();
+  await shown(page, 'Sending');
+
+  await page.goto('/profile');
+  await button(page, 'Log out').click();
+  await shown(page, '1 message has not been sent');
+  await endSessions(app.db, member.userId);
+  await page.reload();
+  await page.waitForURL('/login');
+  await logInWithForm(page, next);
+  await shown(page, `let ${member.username} log in on this device first`);
+  await button(page, 'Cancel').click();
+
+  chatReachable = true;
+  await logInWithForm(page, member);
+  const delivered = () => app.db.selectFrom('messages').select(['text', 'sender_id']).execute();
+  await expect
+    .poll(delivered)
+    .toEqual([{ text: 'Need reinforcements at the ridge', sender_id: member.userId }]);
 });
