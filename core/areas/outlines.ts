@@ -10,7 +10,7 @@ export interface OutlineProperties {
 
 export type LabelProperties = Pick<Area, 'id' | 'level' | 'nameTh' | 'nameEn'>;
 
-export interface ChosenAreaProperties {
+interface ChosenAreaProperties {
   /** The area itself, or everything else, to be dimmed. */
   part: 'inside' | 'outside';
 }

@@ -8,7 +8,7 @@ export type Bbox = readonly [west: number, south: number, east: number, north: n
 /** The box around the 17 northern provinces. */
 export const NORTH_BBOX: Bbox = [97.3, 14.9, 101.9, 20.5];
 
-export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 const RADIANS = Math.PI / 180;

@@ -14,12 +14,12 @@ export interface DotProperties {
   power: number;
 }
 
-export const POWER_STEPS_MW = [5, 20, 100] as const;
+const POWER_STEPS_MW = [5, 20, 100] as const;
 
 const POWER_CLASSES = POWER_STEPS_MW.length + 1;
 const LOOKS = SEVERITIES.length * POWER_CLASSES * 2;
 
-export function powerClass(frp: number): number {
+function powerClass(frp: number): number {
   return frp < POWER_STEPS_MW[0] ? 0 : frp < POWER_STEPS_MW[1] ? 1 : frp < POWER_STEPS_MW[2] ? 2 : 3;
 }
 
