@@ -41,12 +41,15 @@ async function precompress(dir: string): Promise<void> {
   );
 }
 
-export async function buildRelease(outputDir: string): Promise<void> {
-  const webDir = join(outputDir, 'web');
-  await rm(outputDir, { recursive: true, force: true });
-  await bundleServer(outputDir);
+export async function buildWebApp(webDir: string): Promise<void> {
   await exportWebApp(webDir);
   await precompress(webDir);
+}
+
+export async function buildRelease(outputDir: string): Promise<void> {
+  await rm(outputDir, { recursive: true, force: true });
+  await bundleServer(outputDir);
+  await buildWebApp(join(outputDir, 'web'));
   for (const name of MANIFESTS) await cp(join(PROJECT_DIR, name), join(outputDir, name));
   const scripts = { start: 'node server.mjs', admin: 'node admin.mjs' };
   await writeFile(join(outputDir, 'package.json'), JSON.stringify({ ...manifest, scripts }, null, 2));

@@ -32,6 +32,20 @@ async function comeToRest(map: MapLibreMap) {
   await idle;
 }
 
+/** Resolves with the first frame that holds a dot, whatever else is still loading: its time since navigation, in ms. */
+export async function firstDots(page: Page): Promise<number> {
+  const found: JSHandle<MapLibreMap> = await page.waitForFunction(findVisibleMap);
+  return found.evaluate(async (map) => {
+    const layers = map.getLayersOrder().filter((id) => id.startsWith('dots-'));
+    map.triggerRepaint();
+    for (;;) {
+      await map.once('render');
+      const drawnAt = performance.now();
+      if (map.queryRenderedFeatures({ layers }).length > 0) return drawnAt;
+    }
+  });
+}
+
 /** Every call first waits until the map has drawn all that it has been given. */
 export function drawnMap(page: Page) {
   async function read<Result, Argument>(
@@ -89,6 +103,7 @@ export function drawnMap(page: Page) {
     bounds: () => read((map) => map.getBounds().toArray().flat() as unknown as Bbox),
     zoom: () => read((map) => map.getZoom()),
     baseMap: () => read((map) => (map.getLayer('picture-imagery') ? 'satellite' : 'street')),
+    hasBoundaries: () => read((map) => map.getSource('areaLines') !== undefined),
     labels: () =>
       read((map) => {
         const layers = map.getLayersOrder().filter((id) => map.getLayer(id).type === 'symbol');

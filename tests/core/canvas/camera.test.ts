@@ -74,7 +74,7 @@ describe.each(Object.entries(FRAMES))('on %s', (_name, frame) => {
         );
         for (const [axis, from, to] of [
           ['x', frame.padding.left, frame.width],
-          ['y', 0, frame.height],
+          ['y', 0, frame.height - frame.padding.bottom],
         ] as const) {
           const shown = Math.min(southEast[axis], to) - Math.max(northWest[axis], from);
           expect(shown).toBeCloseTo(Math.min(southEast[axis] - northWest[axis], to - from), 0);
@@ -92,6 +92,11 @@ test('a hotspot anywhere in the north is brought out from under a tall sheet', (
       isInTheClear(place, viewRevealing(place, from, withSheet), withSheet),
     ),
   );
+});
+
+test('a drag to the south stops with the edge of the overview at the edge of the screen', () => {
+  const view = keepInside({ lat: 0, lon: 99, zoom: 6 }, phone);
+  expect(onScreen({ lat: OVERVIEW_BBOX[1], lon: 99 }, view, phone).y).toBeCloseTo(phone.height);
 });
 
 test('the whole north fits in the strip above an open panel', () => {

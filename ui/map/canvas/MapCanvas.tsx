@@ -1,9 +1,10 @@
 // The drawn map. Until it can draw, it says so: a blank map would read as "no fires".
 import { distanceM } from '@faodoi/core/coordinates/geometry';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useWords } from '../../../state/hooks';
+import { useServices } from '../../../state/services';
 import { corner, space, themedStyles } from '../../../theme';
 import { creditType } from '../../../theme/map';
 import { EmptyState } from '../../EmptyState';
@@ -35,6 +36,7 @@ export function MapCanvas({
   ...content
 }: MapCanvasProps): ReactNode {
   const { t } = useWords();
+  const { presence } = useServices();
   const styles = useStyles();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const [stage, setStage] = useState<'loading' | 'drawn' | 'failed'>('loading');
@@ -43,6 +45,15 @@ export function MapCanvas({
   const style = useMapStyle(content, files.data, detailedMap);
   const frame = size && { ...size, padding: { ...padding, bottom: padding.bottom + creditType.lineHeight } };
   const { view, destination, onSettle } = useCamera(ref, frame, initialBounds);
+
+  // A phone takes the graphics from a page in the background, and a lost signal takes the map's code.
+  useEffect(
+    () =>
+      presence.subscribe(({ foreground }) => {
+        if (foreground) setStage((before) => (before === 'failed' ? 'loading' : before));
+      }),
+    [presence],
+  );
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that lies under another has no size on the web.

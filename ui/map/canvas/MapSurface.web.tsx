@@ -1,6 +1,7 @@
 // The browser's map. maplibre-gl is fetched apart from the app, so no other screen waits for it.
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
+import { useOnline } from '../../../state/hooks';
 import { PositionRing } from './PositionRing';
 import type { MapSurfaceProps } from './surface';
 import type { WebMap } from './webMap';
@@ -12,6 +13,7 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
   const { style, label, frame, destination, position } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
+  const online = useOnline();
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -29,6 +31,9 @@ export function MapSurface(props: MapSurfaceProps): ReactNode {
   }, []);
 
   useEffect(() => map?.setStyle(style), [map, style]);
+  useEffect(() => {
+    if (online) map?.retrySources();
+  }, [map, online]);
   useEffect(() => map?.setLabel(label), [map, label]);
   useEffect(() => map?.setFrame(frame), [map, frame]);
   useEffect(() => map?.placeRing(position), [map, position]);

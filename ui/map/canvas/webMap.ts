@@ -20,10 +20,20 @@ export interface WebMap {
   setFrame(frame: MapFrame): void;
   placeRing(position: LatLon | null): void;
   moveTo(view: MapView): void;
+  /** Asks again for the pictures, lines and tiles that did not arrive. */
+  retrySources(): void;
   close(): void;
 }
 
 const toView = ({ lat, lng }: LngLat, zoom: number): MapView => ({ lat, lon: lng, zoom });
+
+function withoutSources(style: StyleSpecification, ids: Set<string>): StyleSpecification {
+  return {
+    ...style,
+    sources: Object.fromEntries(Object.entries(style.sources).filter(([id]) => !ids.has(id))),
+    layers: style.layers.filter((layer) => !('source' in layer && ids.has(layer.source))),
+  };
+}
 
 /** Throws where there is no WebGL. `onOpen` is called once the map can take changes. */
 export function openWebMap(
@@ -33,6 +43,7 @@ export function openWebMap(
 ): WebMap {
   const { style, initialView } = props();
   let { frame } = props();
+  const failedSources = new Set<string>();
   const addresses = createTextAddresses();
   const map = new MapLibreMap({
     container,
@@ -67,6 +78,13 @@ export function openWebMap(
     setFrame: (next) => void (frame = next),
     placeRing: (position) => void (position ? ring.setLngLat(lngLat(position)).addTo(map) : ring.remove()),
     moveTo: (view) => void map.easeTo({ center: lngLat(view), zoom: view.zoom, duration: MOVE_MS }),
+    retrySources() {
+      if (failedSources.size === 0) return;
+      const whole = props().style;
+      webMap.setStyle(withoutSources(whole, failedSources));
+      failedSources.clear();
+      webMap.setStyle(whole);
+    },
     close() {
       map.remove();
       addresses.release();
@@ -84,6 +102,7 @@ export function openWebMap(
   // A missing picture or tile leaves a plainer map. Without its worker or its dots, the map would mislead.
   map.on('error', (event) => {
     if (!('sourceId' in event) || event.sourceId === DOTS_SOURCE) props().onFailure();
+    else failedSources.add(String(event.sourceId));
   });
   map.on('webglcontextlost', () => props().onFailure());
   return webMap;
