@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { StartError } from '../../server/StartError';
@@ -39,6 +39,19 @@ async function readNorth(source: string, report: (step: string) => void): Promis
   return [...byId.keys()].sort().map((id) => byId.get(id)!);
 }
 
+async function replaceFile(target: string, text: string): Promise<void> {
+  const draft = `${target}.${randomUUID()}.tmp`;
+  try {
+    await mkdir(dirname(target), { recursive: true });
+    await writeFile(draft, text)
+      .then(() => rename(draft, target))
+      .finally(() => rm(draft, { force: true }));
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartError(`${target} cannot be written (${code}). Set AREAS_FILE to a file that can be.`);
+  }
+}
+
 /** Builds the area bundle. The target is replaced in one step, and only when all went well. */
 export async function importAreas(
   source: string,
@@ -48,11 +61,7 @@ export async function importAreas(
   const subdistricts = await readNorth(source, report);
   report('Simplifying shared boundaries');
   const text = JSON.stringify(bundleAreas(subdistricts));
-
-  const draft = `${target}.${randomUUID()}.tmp`;
-  await mkdir(dirname(target), { recursive: true });
-  await writeFile(draft, text);
-  await rename(draft, target);
+  await replaceFile(target, text);
 
   const idsAt = (level: 0 | 1): Set<string> => new Set(subdistricts.map(({ path }) => path[level].id));
   const provinces = idsAt(0);

@@ -2,9 +2,10 @@ import { openAreas } from '@faodoi/core/areas/open';
 import { runNow } from '@faodoi/core/work/slices';
 import { strToU8, zipSync } from 'fflate';
 import { spawnSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { importAreas } from '../../../scripts/areas/importAreas';
 import { PROJECT_DIR } from '../../../scripts/expo';
 import {
   areasOf,
@@ -122,6 +123,16 @@ test('a sub-district in several parts keeps them all, even one narrower than the
   expect(areas.locate({ lon: 98.30005, lat: 18.10005 })?.id).toBe('TH501601');
   expect(areas.locate({ lon: 98.55, lat: 18.15 })?.id).toBe('TH501601');
 });
+
+test('a target that cannot be written is named, and no draft is left', () =>
+  inFolder(async (folder) => {
+    writeFileSync(join(folder, 'source.json'), clean);
+    mkdirSync(join(folder, 'taken'));
+    await expect(importAreas(join(folder, 'source.json'), join(folder, 'taken'))).rejects.toThrow(
+      /taken cannot be written/,
+    );
+    expect(readdirSync(folder)).toEqual(['source.json', 'taken']);
+  }));
 
 test('only a whole bundle opens', () => {
   expect(() => runNow(openAreas(expected.slice(0, -1)))).toThrow(/cut short/);
