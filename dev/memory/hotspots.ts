@@ -19,22 +19,16 @@ export const memoryHotspots: FastifyPluginAsync = async (app) => {
     ({ time }) => time <= start.getTime(),
   );
 
+  const feed = {
+    polled_at: start,
+    covered_from: new Date(0),
+    last_data_day: start,
+    availability_read_at: start,
+  };
   const satellites = {} as Snapshot['satellites'];
   for (const satellite of SATELLITES) {
-    satellites[satellite] = {
-      holding: await hold(
-        [buildColumns(detections.filter((row) => row.satellite === satellite))],
-        bundle.areas,
-      ),
-      feed: {
-        satellite,
-        revision: 'fixture',
-        polled_at: start,
-        covered_from: new Date(0),
-        last_data_day: start,
-        availability_read_at: start,
-      },
-    };
+    const columns = buildColumns(detections.filter((row) => row.satellite === satellite));
+    satellites[satellite] = { feed, holding: await hold(satellite, [columns], bundle.areas) };
   }
 
   const source = { bundle, now: Date.now, latest: async () => ({ satellites, isInDoubt: false }) };

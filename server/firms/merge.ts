@@ -1,7 +1,9 @@
 // Folds one FIRMS answer into our copy. Rows are added at once and removed with care, because FIRMS
 // revises rows, and a body that was cut at the end of a line looks whole.
 import type { Satellite } from '@faodoi/core/hotspots/model';
-import { sql } from 'kysely';
+import { startOfUtcDay } from '@faodoi/core/hotspots/window';
+import { DAY } from '@faodoi/core/time/units';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/connection';
 import type { FirmsRow } from './parse';
 
@@ -28,11 +30,9 @@ async function stage(transaction: Database, rows: readonly FirmsRow[]): Promise<
 }
 
 const addAndRevise = sql`
-  insert into detections select * from (
-    select * from answer
-    except all
-    select stored.* from detections stored join answer using (satellite, acquired_at, lat, lon)
-  ) changed
+  insert into detections
+  select * from answer where not exists (select from detections stored where row(stored.*) = row(answer.*))
+  order by acquired_at, lat, lon
   on conflict (satellite, acquired_at, lat, lon) do update
   set (confidence, day_night, bright_ti4, bright_ti5, frp, scan, track, is_early, was_absent) = (
     excluded.confidence, excluded.day_night, excluded.bright_ti4, excluded.bright_ti5,
@@ -41,15 +41,17 @@ const addAndRevise = sql`
 `;
 
 /** Stored rows that the answer lacks, on the UTC dates for which it has any row. */
-const absent = (satellite: Satellite) => sql`
-  satellite = ${satellite}
-  and date_trunc('day', acquired_at, 'UTC') in (select date_trunc('day', acquired_at, 'UTC') from answer)
-  and not exists (
-    select from answer
-    where (answer.acquired_at, answer.lat, answer.lon) = (detections.acquired_at, detections.lat, detections.lon)
-      and answer.satellite = detections.satellite
-  )
-`;
+function absentFrom(satellite: Satellite, rows: readonly FirmsRow[]): RawBuilder<boolean> {
+  const onItsDates = [...new Set(rows.map(({ time }) => startOfUtcDay(time)))].map(
+    (day) => sql`acquired_at >= ${new Date(day)} and acquired_at < ${new Date(day + DAY)}`,
+  );
+  return sql`
+    satellite = ${satellite} and (${sql.join(onItsDates, sql` or `)}) and not exists (
+      select from answer
+      where (satellite, acquired_at, lat, lon) = (stored.satellite, stored.acquired_at, stored.lat, stored.lon)
+    )
+  `;
+}
 
 /** Returns whether any detection changed. Only a clean answer, one with no bad row, removes anything. */
 export async function mergeAnswer(
@@ -67,10 +69,9 @@ export async function mergeAnswer(
   const written = await addAndRevise.execute(transaction);
   if (!isClean) return Boolean(written.numAffectedRows);
 
-  const removed =
-    await sql`delete from detections where (is_early or was_absent) and ${absent(satellite)}`.execute(
-      transaction,
-    );
-  await sql`update detections set was_absent = true where ${absent(satellite)}`.execute(transaction);
+  const absent = absentFrom(satellite, rows);
+  const remove = sql`delete from detections stored where (is_early or was_absent) and ${absent}`;
+  const removed = await remove.execute(transaction);
+  await sql`update detections stored set was_absent = true where ${absent}`.execute(transaction);
   return Boolean(written.numAffectedRows || removed.numAffectedRows);
 }

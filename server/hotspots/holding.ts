@@ -12,6 +12,8 @@ import { runSliced } from '@faodoi/core/work/slices';
 import type { Feed } from './tables';
 
 export interface Holding {
+  /** Names these rows: no other holding has the same. */
+  revision: string;
   columns: HotspotColumns;
   rows: Rows;
   places: Places;
@@ -19,7 +21,7 @@ export interface Holding {
   newestAt: number | null;
 }
 
-export type FeedFacts = Omit<Feed, 'swept_at' | 'failures' | 'next_poll_at'>;
+type FeedFacts = Pick<Feed, 'polled_at' | 'covered_from' | 'last_data_day' | 'availability_read_at'>;
 
 /** What the database held at one instant, so that no state is ever newer than the rows it speaks for. */
 export interface Snapshot {
@@ -28,7 +30,11 @@ export interface Snapshot {
   isInDoubt: boolean;
 }
 
-export async function hold(parts: readonly HotspotColumns[], areas: Areas): Promise<Holding> {
+export async function hold(
+  revision: string,
+  parts: readonly HotspotColumns[],
+  areas: Areas,
+): Promise<Holding> {
   const columns = await runSliced(mergeHotspots(parts), { pause: setImmediate });
   const places = await runSliced(placeRows(columns, areas), { pause: setImmediate });
   const rows = allRows(columns);
@@ -38,5 +44,5 @@ export async function hold(parts: readonly HotspotColumns[], areas: Areas): Prom
     rowsByRound.set(round, (rowsByRound.get(round) ?? 0) + to - from);
     newestAt = minute * MINUTE;
   }
-  return { columns, rows, places, rowsByRound, newestAt };
+  return { revision, columns, rows, places, rowsByRound, newestAt };
 }

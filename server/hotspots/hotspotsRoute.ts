@@ -2,14 +2,15 @@
 import { hotspotsQuerySchema } from '@faodoi/core/contract/hotspots';
 import { encodeHotspots, HOTSPOTS_MEDIA_TYPE } from '@faodoi/core/hotspots/codec';
 import type { Rows } from '@faodoi/core/hotspots/columns';
-import { CSV, exportChunks, GEOJSON } from '@faodoi/core/hotspots/export';
+import { CSV, GEOJSON } from '@faodoi/core/hotspots/export';
 import { rowsInBox } from '@faodoi/core/hotspots/select';
 import { SECOND, type Clock } from '@faodoi/core/time/units';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ServedAreas } from './areaBundle';
-import { contentHash } from './headers';
+import { createExportWriter } from './exportText';
+import { contentHash, isAlreadyHeld } from './headers';
 import type { Snapshot } from './holding';
 import { sendExport } from './sendExport';
 import { freshnessOf } from './states';
@@ -40,10 +41,16 @@ const RESPONSES = {
 
 export const hotspotsRoute: FastifyPluginAsyncZod<HotspotSource> = async (app, { latest, bundle, now }) => {
   const limit = app.rateLimit(BUILT_ANSWER_LIMIT).bind(app);
-  const encoded = new LRUCache<string, { body: Buffer; hash: string }>({
+  const encoded = new LRUCache<string, { body: Buffer; hash: string }, () => Uint8Array>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ body }) => body.length + CACHE_ENTRY_OVERHEAD,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context: encode }) {
+      const body = Buffer.from(encode().buffer);
+      return { body, hash: contentHash(body) };
+    },
   });
+  const writeExport = createExportWriter();
 
   app.get(
     '/hotspots',
@@ -60,41 +67,36 @@ export const hotspotsRoute: FastifyPluginAsyncZod<HotspotSource> = async (app, {
       const snapshot = await latest();
       const time = now();
       const freshness = freshnessOf(snapshot, satellite, days, time);
-      const { feed, holding } = snapshot.satellites[satellite];
-      let selected: Rows | undefined;
-      const rows = (): Rows =>
-        (selected ??= rowsInBox(holding.columns, holding.rows, bbox, Date.parse(freshness.since)));
-
-      const key = JSON.stringify([feed.revision, bbox, freshness]);
-      let answer = encoded.get(key);
-      if (!answer || format !== 'compact') await limit(request, reply);
-      if (!answer) {
-        // A copy, because the encoder's own buffer is up to four times as long.
-        const body = Buffer.from(encodeHotspots(holding.columns, rows(), freshness).slice().buffer);
-        answer = { body, hash: contentHash(body) };
-        encoded.set(key, answer);
-      }
-
-      const tag = format === 'compact' ? `"${answer.hash}"` : `"${answer.hash}-${bundle.hash}-${format}"`;
+      const { holding } = snapshot.satellites[satellite];
+      const rows = (): Rows => rowsInBox(holding.columns, holding.rows, bbox, Date.parse(freshness.since));
+      const key = JSON.stringify([holding.revision, bbox, freshness]);
       reply.headers({
-        etag: `W/${tag}`,
         date: new Date(time).toUTCString(),
         'cache-control': 'no-cache',
         'satellite-state': freshness.state,
       });
-      if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
-      if (format === 'compact') return reply.type(HOTSPOTS_MEDIA_TYPE).send(answer.body);
 
+      if (format === 'compact') {
+        let answer = encoded.get(key);
+        if (!answer) {
+          await limit(request, reply);
+          answer = await encoded.forceFetch(key, {
+            context: () => encodeHotspots(holding.columns, rows(), freshness),
+          });
+        }
+        if (isAlreadyHeld(request, reply, answer.hash)) return reply.code(304).send();
+        return reply.type(HOTSPOTS_MEDIA_TYPE).send(answer.body);
+      }
+
+      if (isAlreadyHeld(request, reply, contentHash(key + format + bundle.hash)))
+        return reply.code(304).send();
+      await limit(request, reply);
       const writer = EXPORTS[format];
       // A spreadsheet has no room for freshness, so a file that may lack fires says so in its name.
       const name = `hotspots-${satellite}-${days}d${freshness.state === 'current' ? '' : `-${freshness.state}`}`;
       reply.type(`${writer.mediaType}; charset=utf-8`);
       reply.header('content-disposition', `attachment; filename="${name}.${writer.extension}"`);
-      return sendExport(
-        request,
-        reply,
-        exportChunks(writer, holding.columns, rows(), holding.places, freshness),
-      );
+      return sendExport(request, reply, writeExport(writer, holding, rows(), freshness));
     },
   );
 };

@@ -38,11 +38,11 @@ export function loadSnapshot(db: Database, areas: Areas, previous?: Snapshot): P
     .execute(async (instant) => {
       const satellites = {} as Snapshot['satellites'];
       for (const feed of await instant.selectFrom('feeds').selectAll().execute()) {
-        const before = previous?.satellites[feed.satellite];
+        const before = previous?.satellites[feed.satellite].holding;
         const holding =
-          before?.feed.revision === feed.revision
-            ? before.holding
-            : await hold(await loadRounds(instant, feed.satellite), areas);
+          before?.revision === feed.revision
+            ? before
+            : await hold(feed.revision, await loadRounds(instant, feed.satellite), areas);
         satellites[feed.satellite] = { feed, holding };
       }
       return { satellites, isInDoubt: false };
