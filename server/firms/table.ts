@@ -1,7 +1,7 @@
 // Reads a FIRMS CSV by its header's names, a slice at a time so that chat is served in between.
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { parse } from 'csv-parse';
+import { nextTurn } from '../hotspots/turns';
 
 const SLICE_BYTES = 32 * 1024;
 
@@ -11,7 +11,7 @@ export class FirmsError extends Error {}
 async function* slices(bytes: Buffer): AsyncGenerator<Buffer> {
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
     yield bytes.subarray(start, start + SLICE_BYTES);
-    await setImmediate();
+    await nextTurn();
   }
 }
 

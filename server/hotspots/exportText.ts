@@ -10,7 +10,7 @@ const BLOCK_ROWS = 32;
 const CACHE_BYTES = 64 * 1024 * 1024;
 const BLOCK_OVERHEAD_BYTES = 600;
 /** A chunk ends at whichever comes first, which takes a millisecond or two. */
-const CHUNK = { rows: 512, newBlocks: 4 };
+const CHUNK = { rows: 256, newBlocks: 4 };
 
 /** Each row's text begins with the format's separator. */
 interface Block {

@@ -1,5 +1,4 @@
 // One satellite's detections as a process holds them in memory, ready for any box and period.
-import { setImmediate } from 'node:timers/promises';
 import type { Areas } from '@faodoi/core/areas/model';
 import { allRows, type HotspotColumns, type Rows } from '@faodoi/core/hotspots/columns';
 import { mergeHotspots } from '@faodoi/core/hotspots/merge';
@@ -8,8 +7,8 @@ import { passesOf } from '@faodoi/core/hotspots/passes';
 import { placeRows, type Places } from '@faodoi/core/hotspots/places';
 import type { Round } from '@faodoi/core/hotspots/rounds';
 import { MINUTE } from '@faodoi/core/time/units';
-import { runSliced } from '@faodoi/core/work/slices';
 import type { Feed } from './tables';
+import { inTurns } from './turns';
 
 export interface Holding {
   /** Names these rows: no other holding has the same. */
@@ -35,8 +34,8 @@ export async function hold(
   parts: readonly HotspotColumns[],
   areas: Areas,
 ): Promise<Holding> {
-  const columns = await runSliced(mergeHotspots(parts), { pause: setImmediate });
-  const places = await runSliced(placeRows(columns, areas), { pause: setImmediate });
+  const columns = await inTurns(mergeHotspots(parts));
+  const places = await inTurns(placeRows(columns, areas));
   const rows = allRows(columns);
   const rowsByRound = new Map<Round, number>();
   let newestAt = null;

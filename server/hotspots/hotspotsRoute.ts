@@ -1,10 +1,11 @@
 // `GET /hotspots`, answered from memory. It asks neither FIRMS nor the database.
 import { hotspotsQuerySchema } from '@faodoi/core/contract/hotspots';
-import { encodeHotspots, HOTSPOTS_MEDIA_TYPE } from '@faodoi/core/hotspots/codec';
+import { encodeInSlices, HOTSPOTS_MEDIA_TYPE } from '@faodoi/core/hotspots/codec';
 import type { Rows } from '@faodoi/core/hotspots/columns';
 import { CSV, GEOJSON } from '@faodoi/core/hotspots/export';
 import { rowsInBox } from '@faodoi/core/hotspots/select';
 import { SECOND, type Clock } from '@faodoi/core/time/units';
+import type { Work } from '@faodoi/core/work/slices';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -14,6 +15,7 @@ import { contentHash, isAlreadyHeld } from './headers';
 import type { Snapshot } from './holding';
 import { sendExport } from './sendExport';
 import { freshnessOf } from './states';
+import { inTurns } from './turns';
 
 export interface HotspotSource {
   latest(): Promise<Snapshot>;
@@ -41,12 +43,13 @@ const RESPONSES = {
 
 export const hotspotsRoute: FastifyPluginAsyncZod<HotspotSource> = async (app, { latest, bundle, now }) => {
   const limit = app.rateLimit(BUILT_ANSWER_LIMIT).bind(app);
-  const encoded = new LRUCache<string, { body: Buffer; hash: string }, () => Uint8Array>({
+  const encoded = new LRUCache<string, { body: Buffer; hash: string }, Work<Uint8Array>>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ body }) => body.length + CACHE_ENTRY_OVERHEAD,
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context: encode }) {
-      const body = Buffer.from(encode().buffer);
+    async fetchMethod(_key, _stale, { context: encoding }) {
+      const { buffer, byteOffset, length } = await inTurns(encoding);
+      const body = Buffer.from(buffer, byteOffset, length);
       return { body, hash: contentHash(body) };
     },
   });
@@ -81,7 +84,7 @@ export const hotspotsRoute: FastifyPluginAsyncZod<HotspotSource> = async (app, {
         if (!answer) {
           await limit(request, reply);
           answer = await encoded.forceFetch(key, {
-            context: () => encodeHotspots(holding.columns, rows(), freshness),
+            context: encodeInSlices(holding.columns, rows(), freshness),
           });
         }
         if (isAlreadyHeld(request, reply, answer.hash)) return reply.code(304).send();

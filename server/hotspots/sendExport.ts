@@ -1,20 +1,17 @@
 // Sends GeoJSON or CSV as it is written, so that a week's export is never whole in memory.
 import { pipeline, Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { createGzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { agreeOnGzip } from './headers';
+import { nextTurn } from './turns';
 
 /** The default level saves a fifth of the bytes for three times the work. */
 const GZIP = { level: 1, chunkSize: 64 * 1024 };
 
-/** Exports share one chunk for each turn of the event loop, so chat waits no longer for many than for one. */
-let turn = Promise.resolve();
-
 async function* takingTurns(chunks: Iterable<Buffer>): AsyncGenerator<Buffer> {
   for (const chunk of chunks) {
     yield chunk;
-    await (turn = turn.then(() => setImmediate()));
+    await nextTurn();
   }
 }
 

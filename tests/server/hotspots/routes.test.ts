@@ -92,6 +92,41 @@ describe('exports', () => {
     expect(records.map(({ provinceTh }) => provinceTh)).toEqual(expect.arrayContaining(['เชียงใหม่', '']));
   });
 
+  test('of any box are its lines of the whole export, whatever was asked before', async () => {
+    const lines = async (query: string) =>
+      (await server.app.inject(`${NOAA20}&days=7&format=csv${query}`)).body.split('\r\n').slice(1, -1);
+    const whole = await lines('');
+    for (const [west, south, east, north] of [
+      [98.4, 17, 98.5, 20],
+      [100, 16, 101, 19],
+      [97.3, 14.9, 97.4, 15],
+    ] as const) {
+      const inside = whole.filter((line) => {
+        const [, lat = NaN, lon = NaN] = line.split(',').map(Number);
+        return lon >= west && lon <= east && lat >= south && lat <= north;
+      });
+      const box = `&bbox=${[west, south, east, north]}`;
+      expect(await lines(box)).toEqual(inside);
+      const { features } = (await server.app.inject(`${NOAA20}&days=7&format=geojson${box}`)).json();
+      expect(features).toHaveLength(inside.length);
+    }
+  });
+
+  test('show a revised value at once', async () => {
+    const { app, poll, firms } = await clockedServer(NOW);
+    let etag = '';
+    for (const frp of [4.21, 77.7]) {
+      firms.detections = [detection({ time: NOW - HOUR, frp })];
+      await poll();
+      const response = await app.inject({
+        url: `${NOAA20}&format=geojson`,
+        headers: { 'if-none-match': etag },
+      });
+      expect(response.json().features).toMatchObject([{ properties: { frp } }]);
+      etag = String(response.headers.etag);
+    }
+  });
+
   test('are gzipped only for a client that takes it', async () => {
     const url = `${NOAA20}&days=7&format=csv`;
     const zipped = await server.app.inject({ url, headers: { 'accept-encoding': 'br, gzip' } });
