@@ -10,5 +10,7 @@ export function openApp(apiUrl: string, path = '/') {
   const app = renderRouter('./app', { initialUrl: path });
   // renderRouter turns fake timers on, under which no real request would finish.
   jest.useRealTimers();
+  // Answers arrive from a real server whenever they like, as on a phone, and not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return app;
 }
