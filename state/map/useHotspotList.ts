@@ -1,24 +1,14 @@
-// The rows of the Nearest list. One fire gives dozens of detections, which would push the next fire off the
-// screen, so those around a listed one are folded under it.
+// The Nearest list, a page at a time.
 import type { LatLon } from '@faodoi/core/coordinates/geometry';
-import { pointAt, type HotspotColumns, type Rows } from '@faodoi/core/hotspots/columns';
-import { nearestFirst, newestFirst, rowsNear, SEEN_WITHIN_M } from '@faodoi/core/hotspots/nearby';
+import { nearestFirst, newestFirst } from '@faodoi/core/hotspots/nearby';
 import { applyLens } from '@faodoi/core/hotspots/select';
-import { MINUTE } from '@faodoi/core/time/units';
-import type { Work } from '@faodoi/core/work/slices';
 import { useCallback, useState } from 'react';
+import { clusterRows, type Cluster } from './clusters';
 import type { Reading } from './reading';
 import type { Scene } from './scene';
 import { useSliced } from './useSliced';
 
 const FIRST_PAGE = 40;
-
-export interface Cluster {
-  row: number;
-  /** The rows folded under it. Every shown row is in exactly one cluster. */
-  others: Rows;
-  newestTime: number;
-}
 
 export interface HotspotList {
   /** The scene and position that it was sorted for: its row numbers mean nothing in the next scene. */
@@ -26,33 +16,6 @@ export interface HotspotList {
   from: LatLon | null;
   clusters: Cluster[];
   showMore?: () => void;
-}
-
-/** The first `limit` clusters. `order` is `shown`, sorted. */
-export function* clusterRows(
-  columns: HotspotColumns,
-  shown: Rows,
-  order: Rows,
-  limit: number,
-): Work<Cluster[]> {
-  const listed = new Uint8Array(columns.count);
-  const clusters: Cluster[] = [];
-  for (let at = 0; at < order.length && clusters.length < limit; at++) {
-    const row = order[at]!;
-    if (listed[row]) continue;
-    listed[row] = 1;
-    const others = rowsNear(columns, shown, pointAt(columns, row), SEEN_WITHIN_M).filter(
-      (near) => !listed[near],
-    );
-    for (const other of others) listed[other] = 1;
-    const newest = others.reduce(
-      (latest, other) => Math.max(latest, columns.minute[other]!),
-      columns.minute[row]!,
-    );
-    clusters.push({ row, others, newestTime: newest * MINUTE });
-    yield;
-  }
-  return clusters;
 }
 
 /** Nearest first, or newest first with no position. Undefined until it has been sorted once. */
