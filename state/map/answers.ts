@@ -71,6 +71,8 @@ export async function fetchAnswer(
     headers: earlier?.etag ? { 'If-None-Match': earlier.etag } : {},
   });
   const confirmedAt = Date.parse(headers.date) || clock.now();
+  // A slow download makes the date late, never early: it can only show that our clock is behind.
+  if (confirmedAt > clock.now()) clock.sync(confirmedAt);
   if (status === 304 && earlier) return { ...earlier, confirmedAt, restored: false };
 
   const body = new Uint8Array(data);

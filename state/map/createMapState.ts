@@ -57,7 +57,8 @@ export function createMapState(base: BaseServices): MapState {
     const area = areaId ? (await base.queryClient.fetchQuery(areas.query)).byId(areaId) : null;
     if (area === undefined && areaId === filter.getState().areaId) {
       base.toasts.show(base.translator.t('map.unknownArea'));
-      change({ areaId: null });
+      filter.setState({ areaId: null });
+      reload();
     }
     return requestBbox(area ?? null);
   }

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useOwnPosition, useWords } from '../../state/hooks';
 import { space } from '../../theme';
 import { Button } from '../Button';
-import { useLocate } from '../map/useLocate';
+import { useLocate, useOldFixText } from '../map/useLocate';
+import { joinParts } from '../map/wording';
 import { Text } from '../Text';
 import { Pointer } from './Pointer';
 
@@ -36,6 +37,7 @@ export function Distance({ to }: { to: LatLon }): ReactNode {
   const { t } = useWords();
   const from = useOwnPosition();
   const { locate, locating } = useLocate();
+  const oldFix = useOldFixText();
   if (!from) {
     return (
       <Button
@@ -52,7 +54,7 @@ export function Distance({ to }: { to: LatLon }): ReactNode {
     <Fact
       icon={<Pointer from={from} to={to} />}
       title={t('hotspot.fromYou', { heading: formatHeading(from, to, t) })}
-      detail={t('hotspot.bearing', { degrees: Math.round(bearingDeg(from, to)) % 360 })}
+      detail={joinParts([t('hotspot.bearing', { degrees: Math.round(bearingDeg(from, to)) % 360 }), oldFix])}
     />
   );
 }

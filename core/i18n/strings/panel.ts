@@ -42,6 +42,7 @@ const en = {
   nothingToList: 'Nothing to list. Try another round, or widen the filter.',
 
   useLocation: 'Sort by distance from me',
+  locateAgain: 'Update my position',
   locating: 'Finding your position…',
   newestFirst: 'Newest first, because your position is not known',
   onlyIn: 'Only hotspots in {{area}} are listed',
@@ -104,6 +105,7 @@ const th: typeof en = {
   nothingToList: 'ไม่มีรายการ ลองเลือกรอบอื่นหรือขยายตัวกรอง',
 
   useLocation: 'เรียงตามระยะห่างจากฉัน',
+  locateAgain: 'อัปเดตตำแหน่งของฉัน',
   locating: 'กำลังหาตำแหน่งของคุณ…',
   newestFirst: 'เรียงจากล่าสุด เพราะยังไม่ทราบตำแหน่งของคุณ',
   onlyIn: 'แสดงเฉพาะจุดใน {{area}}',

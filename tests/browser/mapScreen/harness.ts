@@ -49,10 +49,10 @@ function actionsOn(page: Page) {
   const nameOf = (dot: LatLon) =>
     Object.entries(FIRES).sort(([, a], [, b]) => distanceM(dot, a) - distanceM(dot, b))[0]![0];
   const dots = async () => (await map.dots()).map((dot) => ({ ...dot, name: nameOf(dot) }));
-  const labelsOf = (testId: string) =>
-    page.getByTestId(testId).evaluateAll((rows) => rows.map((row) => row.ariaLabel!));
+  const rowsOf = async (testId: string) =>
+    (await page.getByTestId(testId).allInnerTexts()).map((row) => row.replace(/\n+| {2}/g, ' | '));
   return {
-    ...{ map, button, dots, labelsOf },
+    ...{ map, button, dots, rowsOf },
     sheet: page.getByRole('dialog', { name: 'Hotspot detail' }),
     slider: page.getByRole('slider', { name: 'Round shown on the map' }),
     sees: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor(),

@@ -46,8 +46,8 @@ describe.skipIf(!week || !season || !boundaries)('real detections', () => {
 
     const worst = Object.entries(byDistrict).sort(([, a], [, b]) => b - a);
     await expect
-      .poll(async () => (await app.labelsOf('ranked-area')).slice(0, 5))
-      .toEqual(worst.slice(0, 5).map(([name, count]) => `${name}, ${figure(count)} hotspots`));
+      .poll(async () => (await app.rowsOf('ranked-area')).slice(0, 5))
+      .toEqual(worst.slice(0, 5).map(([name, count], at) => `${at + 1} | ${name} | ${figure(count)}`));
     const summary = await app.copiedBy('Share summary');
     expect(summary).toContain(`Total ${figure(rows.length)} (`);
     for (const [name, count] of worst) expect(summary).toContain(`. ${name}: ${figure(count)}\n`);

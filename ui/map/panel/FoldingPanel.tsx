@@ -62,7 +62,8 @@ export function FoldingPanel({
         Math.abs(resting - translationY - velocityY * FLICK_S - bodyAt(at));
       onStop(STOPS.reduce((best, at) => (miss(at) < miss(best) ? at : best)));
     })
-    .onFinalize(() => setDragging(false));
+    // A mouse that ends a drag also clicks, and that click must find the drag still going.
+    .onFinalize(() => setTimeout(() => setDragging(false)));
 
   return (
     <Coverable role="region" aria-label={t('panel.title')} covered={covered} style={styles.panel}>
@@ -72,7 +73,10 @@ export function FoldingPanel({
           style={!open && { paddingBottom: Math.max(layout.insets.bottom, space.sm) }}
         >
           <Grabber />
-          <Headline reading={reading} fold={{ open, toggle: () => onStop(open ? 'folded' : 'half') }} />
+          <Headline
+            reading={reading}
+            fold={{ open, toggle: () => dragging || onStop(open ? 'folded' : 'half') }}
+          />
           {(layout.tall || !open) && <Legend reading={reading} />}
           {!open && <SmallPrint reading={reading} brief={!layout.tall} />}
         </View>

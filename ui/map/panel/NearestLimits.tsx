@@ -1,33 +1,36 @@
 // Above the Nearest list: each reason why its first row may not be the nearest fire.
 import { areaTitle } from '@faodoi/core/areas/names';
-import type { LatLon } from '@faodoi/core/coordinates/geometry';
+
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
+import type { Fix } from '../../../device/location';
 import { useWords } from '../../../state/hooks';
 import type { Reading } from '../../../state/map/reading';
 import { useServices } from '../../../state/services';
 import { ListRow } from '../../ListRow';
+import { useOldFixText } from '../useLocate';
 import { joinParts, justOutsideText } from '../wording';
 import { ListNote } from './ListNote';
 
 export interface NearestLimitsProps {
   reading: Reading;
-  position: LatLon | null;
+  position: Fix | null;
   locating: boolean;
   onLocate(): void;
 }
 
 export function NearestLimits({ reading, position, locating, onLocate }: NearestLimitsProps): ReactNode {
   const { t } = useWords();
+  const oldFix = useOldFixText();
   return (
     <>
-      {!position && (
+      {(!position || oldFix !== null) && (
         <ListRow
           glyph={CrosshairIcon}
           color="accent"
-          title={t(locating ? 'panel.locating' : 'panel.useLocation')}
-          detail={t('panel.newestFirst')}
+          title={t(locating ? 'panel.locating' : position ? 'panel.locateAgain' : 'panel.useLocation')}
+          detail={oldFix ?? t('panel.newestFirst')}
           onPress={locating ? undefined : onLocate}
         />
       )}

@@ -47,12 +47,7 @@ export const NearestRow = memo(function NearestRow(props: NearestRowProps): Reac
   const n = formatCount(cluster?.others.length ?? 0);
   return (
     <View style={[styles.line, !cluster && styles.under]}>
-      <Touchable
-        testID="listed-hotspot"
-        aria-label={joinParts([heading, age, t('hotspot.severity', { severity }), place, seenAgain], ', ')}
-        onPress={() => view.visit(hotspot, hotspot.id)}
-        style={styles.row}
-      >
+      <Touchable testID="listed-hotspot" onPress={() => view.visit(hotspot, hotspot.id)} style={styles.row}>
         <SeverityMark large severity={hotspot.severity} dayNight={hotspot.dayNight} />
         <View style={styles.words}>
           <View style={styles.heading}>

@@ -9,7 +9,7 @@ import { corner, size, space, themedStyles } from '../../../theme';
 import { mapScreen } from '../../../theme/mapScreen';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
-import { countText, joinParts } from '../wording';
+import { countText } from '../wording';
 
 const SIGNS = { more: '+', fewer: '−', same: '±' };
 
@@ -43,15 +43,7 @@ export const RankedRow = memo(function RankedRow({
   const trend = change === null ? null : change > 0 ? 'more' : change < 0 ? 'fewer' : 'same';
   const n = formatCount(Math.abs(change ?? 0));
   return (
-    <Touchable
-      testID="ranked-area"
-      aria-label={joinParts(
-        [name, parents, countText(count, words), trend && words.t(`panel.change.${trend}`, { n })],
-        ', ',
-      )}
-      onPress={() => onOpen(area.id)}
-      style={styles.row}
-    >
+    <Touchable testID="ranked-area" onPress={() => onOpen(area.id)} style={styles.row}>
       <Text variant="note" style={styles.place}>
         {place}
       </Text>
@@ -63,12 +55,13 @@ export const RankedRow = memo(function RankedRow({
         <View style={[styles.bar, { width: `${(100 * count) / Math.max(1, most)}%` }]} />
       </View>
       <View style={styles.figures}>
-        <Text weight="strong" color="heading">
+        <Text weight="strong" color="heading" aria-label={countText(count, words)}>
           {formatCount(count)}
         </Text>
         {trend && (
           <Text
             variant="fine"
+            aria-label={words.t(`panel.change.${trend}`, { n })}
             weight={trend === 'more' ? 'strong' : 'regular'}
             color={trend === 'more' ? 'heading' : 'muted'}
           >
