@@ -18,9 +18,10 @@ interface HotspotMapProps {
   reading: Reading;
   selection: Selection | null;
   padding: MapPadding;
+  unfolded: boolean;
 }
 
-export function HotspotMap({ reading, selection, padding }: HotspotMapProps): ReactNode {
+export function HotspotMap({ reading, selection, padding, unfolded }: HotspotMapProps): ReactNode {
   const { view, filter } = useServices().map;
   const baseMap = useStore(filter, (state) => state.baseMap);
   const mark = useStore(view, (state) => state.mark);
@@ -29,6 +30,12 @@ export function HotspotMap({ reading, selection, padding }: HotspotMapProps): Re
   const camera = useRef<MapCamera>(null);
   const obeyed = useRef<CameraRequest>(null);
   const { scene, query, lens, tally } = reading;
+
+  const framedUnfolded = useRef(unfolded);
+  useEffect(() => {
+    if (unfolded !== framedUnfolded.current) camera.current?.reframe();
+    framedUnfolded.current = unfolded;
+  }, [unfolded]);
 
   const selectedPlace = selection?.place;
   useEffect(() => {

@@ -56,7 +56,7 @@ function LaidOut({ layout, embedded }: { layout: MapLayout; embedded: boolean })
 
   return (
     <>
-      <HotspotMap reading={reading} selection={selection} padding={padding} />
+      <HotspotMap reading={reading} selection={selection} padding={padding} unfolded={unfolded} />
       <MapControls
         reading={reading}
         embedded={embedded}

@@ -1,7 +1,7 @@
 // The panel, the scrubber and the sheet, by finger, mouse, keyboard and screen reader.
-import axe from 'axe-core';
 import type { Locator, Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { seriousFindings } from '../../support/accessibility';
 import { VIEWPORTS } from '../../support/browser';
 import type { HotspotServer } from '../../support/hotspotServer';
 import { FIRES, LAST_DAY, startServer, withBrowser } from './harness';
@@ -66,7 +66,10 @@ test('a fingertip near a dot opens it, and a tap elsewhere or a pull down closes
 
 test('the keyboard goes from the list to the sheet and back to the same row', async () => {
   const app = await newDevice(server.url);
-  const focused = () => app.page.evaluate(() => document.activeElement!.ariaLabel);
+  const focused = () =>
+    app.page.evaluate(
+      () => document.activeElement!.ariaLabel ?? document.activeElement!.textContent!.slice(0, 20),
+    );
   await app.page.goto('/');
   await app.page.getByTestId('panel-toggle').press('Enter');
   await app.page.getByRole('tab', { name: 'Nearest' }).press('Enter');
@@ -82,18 +85,11 @@ test.each(['light', 'dark'] as const)(
   'on the smallest phone, in %s, the map leads and axe finds nothing serious',
   async (colorScheme) => {
     const app = await newDevice(server.url, { viewport: VIEWPORTS.small, colorScheme });
-    async function seriousFindings() {
-      await app.page.evaluate(axe.source);
-      const { violations } = await app.page.evaluate(() => window.axe.run());
-      return violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-    }
     await app.page.goto('/');
     await expect.poll(app.count).toBe('6 hotspots');
     const panel = await app.page.getByRole('region', { name: 'Hotspot summary' }).boundingBox();
     expect(panel!.height).toBeLessThan(0.27 * VIEWPORTS.small.height);
-    expect(await seriousFindings()).toEqual([]);
+    expect(await seriousFindings(app.page)).toEqual([]);
 
     await app.togglePanel();
     for (const [tab, content] of [
@@ -103,10 +99,10 @@ test.each(['light', 'dark'] as const)(
     ]) {
       await app.openTab(tab);
       await app.sees(content);
-      expect(await seriousFindings()).toEqual([]);
+      expect(await seriousFindings(app.page)).toEqual([]);
     }
     await app.page.getByTestId('listed-hotspot').first().click();
     await app.sheet.waitFor();
-    expect(await seriousFindings()).toEqual([]);
+    expect(await seriousFindings(app.page)).toEqual([]);
   },
 );

@@ -28,7 +28,7 @@ beforeEach(async () => {
 afterEach(() => void jest.clearAllMocks());
 
 const drawnPlaces = () =>
-  JSON.parse(new File(nativeSource('dots').data).textSync())
+  JSON.parse(nativeSource('dots').data)
     .features.flatMap(({ geometry }) => geometry.coordinates)
     .map(([lon, lat]) => ({ lat, lon }));
 
@@ -99,8 +99,8 @@ test('started with no way to the server, it draws the last hotspots over outline
   expect(screen.getByText(/^Loaded /)).toBeOnTheScreen();
   expect(screen.getByText('3 days')).toBeOnTheScreen();
   expect(drawnPlaces()).toEqual(places);
-  await waitFor(() => expect(new File(nativeSource('area-names').data).textSync()).toContain('เชียงใหม่'));
-  expect(new File(nativeSource('outlines').data).textSync()).toContain('subdistrict');
+  await waitFor(() => expect(nativeSource('areaNames').data).toContain('เชียงใหม่'));
+  expect(nativeSource('areaLines').data).toContain('subdistrict');
 });
 
 test("the embedded boundaries are used when they are the server's, and any other is fetched only once", async () => {

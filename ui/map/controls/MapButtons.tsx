@@ -16,10 +16,12 @@ import { ChatButton } from '../../chat/ChatButton';
 import { IconButton } from '../../IconButton';
 import { useLocate } from '../useLocate';
 
+const MOST_NEEDED_FIRST = ['chat', 'locate', 'baseMap', 'filter', 'info'];
+
 interface MapButtonsProps {
   /** How many buttons fit one above the other. The rest make further columns. */
   slots: number;
-  /** Leaves the rest out instead. */
+  /** Leaves the least needed out instead. */
   oneColumn: boolean;
   withChat: boolean;
 }
@@ -28,7 +30,7 @@ export function MapButtons({ slots, oneColumn, withChat }: MapButtonsProps): Rea
   const { t } = useWords();
   const router = useRouter();
   const signedIn = Boolean(useProfile());
-  const buttons = [
+  const all = [
     <IconButton
       key="filter"
       kind="floating"
@@ -47,9 +49,11 @@ export function MapButtons({ slots, oneColumn, withChat }: MapButtonsProps): Rea
     />,
     ...(withChat && signedIn ? [<ChatButton key="chat" />] : []),
   ];
+  const fitting = MOST_NEEDED_FIRST.filter((name) => all.some(({ key }) => key === name)).slice(0, slots);
+  const buttons = oneColumn ? all.filter(({ key }) => fitting.includes(key!)) : all;
   return (
     <View style={styles.columns}>
-      {Array.from({ length: oneColumn ? 1 : Math.ceil(buttons.length / slots) }, (_, column) => (
+      {Array.from({ length: Math.ceil(buttons.length / slots) }, (_, column) => (
         <View key={column} style={styles.column}>
           {buttons.slice(column * slots, (column + 1) * slots)}
         </View>
