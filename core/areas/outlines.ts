@@ -19,8 +19,13 @@ const WORLD = '[[-180,-85],[180,-85],[180,85],[-180,85],[-180,-85]]';
 const IN_DEGREES = `e-${Math.log10(GRID)}`;
 
 const list = (items: string[]): string => `[${items.join(',')}]`;
+/** One join, because each copy of these megabytes holds the thread. */
 const collection = (features: string[]): string =>
-  `{"type":"FeatureCollection","features":${list(features)}}`;
+  [
+    '{"type":"FeatureCollection","features":[',
+    ...features.flatMap((text) => [',', text]).slice(1),
+    ']}',
+  ].join('');
 const feature = (
   properties: OutlineProperties | LabelProperties | ChosenAreaProperties,
   type: string,
