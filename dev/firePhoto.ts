@@ -6,7 +6,7 @@ const RIDGE = 'M0 800 Q260 560 520 680 T1040 640 T1600 760';
 
 const SCENE = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
   <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#8d9bb0"/><stop offset=".6" stop-color="#f0c79a"/></linearGradient>
-  <filter id="haze" x="-50%" y="-50%" width="200%" height="200%"><feGaussianBlur stdDeviation="36"/></filter>
+  <filter id="haze" filterUnits="userSpaceOnUse" x="400" y="0" width="1200" height="950"><feGaussianBlur stdDeviation="36"/></filter>
   <rect width="100%" height="100%" fill="url(#sky)"/>
   <circle cx="330" cy="330" r="70" fill="#ffe2b8"/>
   <path d="M0 620 Q300 430 640 560 T1200 480 T1600 560 V1200 H0Z" fill="#76808c"/>

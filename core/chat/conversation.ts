@@ -1,6 +1,6 @@
 // One thread's messages: restored from the device, caught up from the server, and paged backwards.
 import { ApiError } from '../api/ApiError';
-import { historySchema, PAGE_SIZE, type Message } from '../contract/chat';
+import { historySchema, MAX_PAGE_SIZE, PAGE_SIZE, type Message } from '../contract/chat';
 import { readRecord, type Cache } from './cache';
 import type { Context } from './context';
 import { mergeMessages, missingPage, unbrokenSeq, type Page } from './history';
@@ -13,14 +13,14 @@ export const HISTORY_PREFIX = 'history.';
 export interface OpenConversation {
   restored: Promise<void>;
   catchUp: Task;
-  /** The highest number up to which nothing is missing. */
+  /** The highest number up to which nothing is missing, or 0 while that is in doubt. */
   unbroken(): number;
+  /** For a new connection. A server restored from a backup gives old numbers to new messages. */
+  doubt(): void;
   add(message: Message): void;
   /** Resolves once what is held has been written. */
   saved(): Promise<void>;
   loadOlder(): Promise<void>;
-  /** Drops what is held and starts again from the latest page. */
-  reload(): void;
   /** Takes it off the screen and the device. */
   forget(): void;
 }
@@ -32,6 +32,8 @@ export function openConversation(context: Context, cache: Cache, threadId: strin
   let held: Conversation = { messages: [], hasOlder: false, loading: 'latest', failure: null };
   /** Undefined until it is known where the messages held begin. */
   let unbroken: number | undefined;
+  /** A held message that the server must show it still has. The next catch-up starts with it. */
+  let anchor: Message | undefined;
   let isRestored = false;
 
   function show(change: Partial<Conversation>): void {
@@ -69,10 +71,30 @@ export function openConversation(context: Context, cache: Cache, threadId: strin
     void cache.flush(key);
   }
 
+  async function fetchFromAnchor({ seq }: Message, signal: AbortSignal): Promise<void> {
+    const doubted = held.messages.filter(
+      (message) => message.seq >= seq && message.seq < seq + MAX_PAGE_SIZE,
+    );
+    if (!held.loading) show({ loading: 'latest' });
+    const arrivals = await fetchPage({ after: seq - 1, limit: MAX_PAGE_SIZE }, signal);
+    anchor = undefined;
+    if (doubted.every((message) => arrivals[message.seq - seq]?.id === message.id)) {
+      return take(arrivals);
+    }
+    unbroken = undefined;
+    cache.save(key, undefined);
+    show({ messages: [] });
+  }
+
   const catchUp = createTask(context, {
     next(signal) {
-      const thread = store.getState().threads[threadId];
+      const { threads, current } = store.getState();
+      const thread = threads[threadId];
       if (!isRestored || !thread) return undefined;
+      const { lastMessage } = thread;
+      if (current && lastMessage?.id === anchor?.id && lastMessage?.senderUserId === anchor?.senderUserId)
+        anchor = undefined;
+      if (anchor) return fetchFromAnchor(anchor, signal);
       if (thread.lastSeq === 0) unbroken ??= unbrokenSeq(held.messages, 0);
       const page = missingPage(held.messages, unbroken, thread.lastSeq);
       if (page) return fetchMissing(page, signal);
@@ -87,7 +109,8 @@ export function openConversation(context: Context, cache: Cache, threadId: strin
     const saved = (await readRecord(context.storage, key, historySchema))?.messages ?? [];
     isRestored = true;
     // The catch-up fetches the saved page again, since a purge may have blanked some of it.
-    if (saved[0]) unbroken = saved[0].seq - 1;
+    anchor = saved[0];
+    if (anchor) unbroken = anchor.seq - 1;
     show({ messages: mergeMessages(saved, held.messages) });
     catchUp.hurry();
   }
@@ -97,7 +120,10 @@ export function openConversation(context: Context, cache: Cache, threadId: strin
   return {
     restored: restore(),
     catchUp,
-    unbroken: () => unbroken ?? 0,
+    unbroken: () => (anchor ? 0 : (unbroken ?? 0)),
+    doubt() {
+      anchor ??= held.messages.find(({ seq }) => seq === unbroken);
+    },
     add(message) {
       // The ack of a repeat can be for a message far back, which belongs to an older page.
       if (message.seq <= (unbroken ?? 0) && message.seq < (held.messages[0]?.seq ?? 0)) return;
@@ -115,12 +141,6 @@ export function openConversation(context: Context, cache: Cache, threadId: strin
       } catch (error) {
         show({ loading: null, failure: { of: 'older', code: failureOf(error) } });
       }
-    },
-    reload() {
-      unbroken = undefined;
-      cache.save(key, undefined);
-      show({ messages: [], loading: 'latest' });
-      catchUp.restart();
     },
     forget() {
       closing.abort();

@@ -45,10 +45,7 @@ export function createConversations(context: Context, cache: Cache, link: Pick<L
       if (was && !thread) {
         opened.delete(threadId);
         conversation.forget();
-      }
-      // A sequence only runs backwards when the server was restored from a backup.
-      else if (thread && was && thread.lastSeq < was.lastSeq) conversation.reload();
-      else if (current && !before.current) conversation.catchUp.hurry();
+      } else if (current && !before.current) conversation.catchUp.hurry();
       else if (thread !== was) conversation.catchUp.ensure();
     }
     if (user.role === 'member') Object.keys(threads).forEach(open);
@@ -63,7 +60,10 @@ export function createConversations(context: Context, cache: Cache, link: Pick<L
   }
 
   store.follow((state, before) => {
-    if (state.connection !== before.connection) sentMark = 0;
+    if (state.connection === 'online' && before.connection !== 'online') {
+      sentMark = 0;
+      opened.forEach(({ doubt }) => doubt());
+    }
     if (state.threads !== before.threads) followThreads(state, before);
     if (state.current && !before.current) void forgetUnlisted();
     markRead();
@@ -74,7 +74,7 @@ export function createConversations(context: Context, cache: Cache, link: Pick<L
     setViewing(threadId) {
       viewing = threadId;
       sentMark = 0;
-      if (threadId) open(threadId);
+      if (threadId && store.getState().threads[threadId]) open(threadId);
       markRead();
     },
     restored: () => Promise.all(Array.from(opened.values(), ({ restored }) => restored)),

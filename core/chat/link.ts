@@ -8,7 +8,7 @@ import { backoffMs } from './task';
 
 const IDLE_PING_MS = 25 * SECOND;
 /** For a handshake, and for any answer to a frame. */
-const ANSWER_PATIENCE_MS = 15 * SECOND;
+export const ANSWER_PATIENCE_MS = 15 * SECOND;
 const QUICK_HANDSHAKE_MS = 2 * SECOND;
 
 export interface Link {

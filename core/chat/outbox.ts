@@ -3,7 +3,7 @@ import { MAX_PHOTO_BYTES } from '../contract/chat';
 import type { ErrorCode } from '../contract/errors';
 import { SECOND } from '../time/units';
 import type { Context } from './context';
-import type { Link } from './link';
+import { ANSWER_PATIENCE_MS, type Link } from './link';
 import { createQueue, type Entry } from './queue';
 import { cleanText, textProblem } from './text';
 import type { ChatEngine } from './types';
@@ -24,12 +24,21 @@ export interface Outbox extends Pick<ChatEngine, 'send' | 'retry' | 'discard'> {
 
 export function createOutbox(context: Context, link: Link, viewing: () => string | null): Outbox {
   const { store, photos } = context;
-  // A socket that took a message and never answered is not to be trusted with the next.
-  const queue = createQueue(context, ({ onSocket }) => onSocket && link.drop());
+  const queue = createQueue(context, distrustSocket);
   const uploads = createUploads(context, queue, flush);
   const pause = context.newTimer();
   /** Set once the socket is open and the records have been reread. */
   let ready = false;
+
+  /** A socket that took a message and never acks it is replaced. The message may have only just been written to it. */
+  function distrustSocket(entry: Entry): void {
+    if (entry.onSocket) entry.patience.set(ANSWER_PATIENCE_MS, () => entry.onSocket && link.drop());
+  }
+
+  function again(entry: Entry): void {
+    entry.onSocket = false;
+    queue.startClock(entry);
+  }
 
   function write(entry: Entry): void {
     const { clientId, threadId, text, photoId, writtenAt } = entry.record;
@@ -64,7 +73,7 @@ export function createOutbox(context: Context, link: Link, viewing: () => string
     store.together(() => {
       for (const entry of queue.waiting()) {
         const { shown } = entry;
-        if (shown.threadId === threadId && !shown.photo && shown.status === 'failed') queue.startClock(entry);
+        if (shown.threadId === threadId && !shown.photo && shown.status === 'failed') again(entry);
       }
     });
     link.connect();
@@ -149,7 +158,7 @@ export function createOutbox(context: Context, link: Link, viewing: () => string
       void queue.reread().then(() => {
         const entry = queue.find(clientId);
         if (entry?.shown.status !== 'failed' || entry.record.refusal) return;
-        queue.startClock(entry);
+        again(entry);
         uploads.abandon(entry);
         push(entry.record.threadId);
       });

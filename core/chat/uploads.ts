@@ -5,7 +5,7 @@ import { uploadedPhotoSchema } from '../contract/chat';
 import type { ErrorCode } from '../contract/errors';
 import type { Context } from './context';
 import { ACK_PATIENCE_MS, type Entry, type Queue } from './queue';
-import { createTask, failureOf } from './task';
+import { createTask } from './task';
 
 /** 32 kbit/s. The system reports bytes as sent once it has buffered them, and they may leave this slowly. */
 const SLOWEST_BYTES_PER_MS = 4;

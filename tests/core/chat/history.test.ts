@@ -49,11 +49,11 @@ describe('a member’s thread', () => {
   test('keeps trying a catch-up that fails, and marks nothing read beyond the gap', async () => {
     const { member, operator, threadId, startDevice, post } = await createWorld();
     const phone = await startDevice(member);
+    phone.setViewing(threadId);
     await post(operator, [1]);
     await phone.goOffline();
     await post(operator, [2]);
     phone.network.httpFails = true;
-    phone.setViewing(threadId);
     await phone.goOnline();
     await post(operator, [3]);
     expect(phone.getState().threads[threadId]).toMatchObject({ memberReadSeq: 1, unreadForMember: 2 });
@@ -161,6 +161,17 @@ describe('an operator’s lists', () => {
     });
     expect(threads[other.threadId]).toBe(before.threads[other.threadId]);
     expect(crews).toBe(before.crews);
+    expect(desk.requests.map(({ url }) => url)).toEqual(['/team']);
+  });
+
+  test('cost one request at a reconnect, however many unchanged threads are open', async () => {
+    const { member, operator, threadId, startDevice, post } = await createWorld();
+    const desk = await startDevice(operator);
+    desk.setViewing(threadId);
+    await post(member, ['help']);
+    await desk.goOffline();
+    desk.requests.length = 0;
+    await desk.goOnline();
     expect(desk.requests.map(({ url }) => url)).toEqual(['/team']);
   });
 

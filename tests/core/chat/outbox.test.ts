@@ -88,11 +88,22 @@ describe('sending', () => {
     phone.network.mode = 'silent';
     await phone.say(threadId, 'swallowed');
     phone.network.mode = 'up';
-    for (let beat = 0; beat < 4; beat++) {
+    for (let beat = 0; beat < 5; beat++) {
       await post(operator, ['still here']);
       await pass(10_000);
     }
     expect(await storedTexts()).toContain('swallowed');
+  });
+
+  test('a message that fails just after it left does not cost a new socket its life', async () => {
+    const { phone, threadId } = await setUp();
+    await phone.goOffline();
+    await phone.say(threadId, 'slow');
+    await pass(29_000);
+    phone.subscribe(({ connection }) => connection === 'online' && (phone.network.mode = 'silent'));
+    await phone.goOnline();
+    await pass(10_000);
+    expect([phone.unsent(), phone.getState().connection]).toEqual([['slow: failed'], 'online']);
   });
 
   test('a final refusal leaves the queue, shows its reason after a restart too, and blocks nothing', async () => {

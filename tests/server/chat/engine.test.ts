@@ -2,18 +2,19 @@
 import { createChatEngine } from '@faodoi/core/chat/engine';
 import type { ChatPorts } from '@faodoi/core/chat/ports';
 import { createApi } from '@faodoi/core/api/client';
+import type { ChatState } from '@faodoi/core/chat/types';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { chatPorts, createMemoryDisk } from '../../../dev/chatDevice';
+import { chatPorts, createMemoryDisk, openChatSocket } from '../../../dev/chatDevice';
 import { seedConversations } from '../../../dev/conversations';
 import { seedLogins } from '../../../dev/logins';
 import { startOperator } from '../../../dev/operator';
 import { endSessions, openSession } from '../../../server/accounts/sessions';
 import { listThreads, readHistory } from '../../../server/chat/threads';
 import { createMember, createOperator } from '../../support/accounts';
-import { connectCrew, httpAs, plainPhoto, untilState } from '../../support/chat';
+import { connectClient, connectCrew, countTo, httpAs, plainPhoto, untilState } from '../../support/chat';
 import { fillThreads } from '../../support/chatData';
 import { createServer, type TestServer } from '../../support/server';
-import { sql } from 'kysely';
 
 let server: TestServer;
 let url: string;
@@ -76,23 +77,48 @@ test('opening a thread of 10,000 messages reads no more rows than opening one of
   expect([await rowsRead(10_000), await rowsRead(30)]).toEqual([31, 31]);
 });
 
-test('a device that is ahead of a server restored from a backup takes the server’s history', async () => {
-  const crew = await connectCrew(url, await createMember(server.app));
-  const { threadId } = crew;
-  const ports = chatPorts(url, crew.user);
-  for (const text of ['kept', 'lost', 'lost too']) await crew.say(text);
-  const before = start(ports);
-  await untilState(before, ({ conversations }) => conversations[threadId]?.messages.length === 3);
-  await before.stop();
-  await server.app.db.deleteFrom('messages').where('thread_id', '=', threadId).where('seq', '>', 1).execute();
-  await server.app.db.updateTable('threads').set({ last_seq: 1 }).where('id', '=', threadId).execute();
+test.each(['running', 'closed'].flatMap((app) => [1, 2, 3].map((count) => [app, count] as const)))(
+  'after a restore from a backup, a %s app shows and announces %i new messages under reused numbers',
+  async (app, count) => {
+    const crew = await connectCrew(url, await createMember(server.app));
+    const desk = await connectClient(url, await createOperator(server.app));
+    const { threadId } = crew;
+    for (const text of ['kept', 'lost', 'lost too']) await desk.send(threadId, { text });
 
-  const state = await untilState(
-    start(ports),
-    ({ current, conversations }) => current && !conversations[threadId]!.loading,
-  );
-  expect(state.conversations[threadId]).toMatchObject({ messages: [{ text: 'kept' }], failure: null });
-});
+    let token = crew.user.token;
+    let socket = crew.socket;
+    const ports = { ...chatPorts(url, crew.user), openSocket: () => (socket = openChatSocket(url, token)) };
+    let engine = start(ports);
+    const isCaughtUp = ({ current, conversations }: ChatState) =>
+      current && !conversations[threadId]!.loading;
+    await untilState(engine, isCaughtUp);
+    token = 'unreachable';
+    socket.terminate();
+    await (app === 'closed' ? engine.stop() : untilState(engine, ({ current }) => !current));
+
+    const { db } = server.app;
+    await db.deleteFrom('messages').where('thread_id', '=', threadId).where('seq', '>', 1).execute();
+    await db
+      .updateTable('threads')
+      .set({ last_seq: 1, unread_for_member: 1 })
+      .where('id', '=', threadId)
+      .execute();
+    const texts = countTo(count).map((n) => `new ${n}`);
+    for (const text of texts) await desk.send(threadId, { text });
+
+    token = crew.user.token;
+    if (app === 'closed') engine = start(ports);
+    const announced = new Promise((resolve) => engine.onIncoming(({ text }) => resolve(text)));
+    engine.wake();
+    const { conversations } = await untilState(engine, isCaughtUp);
+    expect(conversations[threadId]!.messages.map(({ text }) => text)).toEqual(['kept', ...texts]);
+    expect(await announced).toBe(texts.at(-1));
+    engine.setViewing(threadId);
+    await expect
+      .poll(crew.threads, { timeout: 30_000 })
+      .toMatchObject([{ memberReadSeq: count + 1, unreadForMember: 0 }]);
+  },
+);
 
 test('dev’s conversations are seeded once, with a crew waiting, an order unseen and a photo', async () => {
   const logins = await seedLogins(server.app.db, Date.now());

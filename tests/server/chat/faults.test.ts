@@ -117,15 +117,14 @@ test(
       }
     }
 
-    for (const device of devices) {
-      device.heal();
-      for (const threadId of [...threadIdsOf(device), null]) device.engine().setViewing(threadId);
-    }
+    for (const device of devices) device.heal();
     await eventually(async () => {
       for (const device of devices) {
         expect(stateOf(device), device.name).toMatchObject({ current: true, outbox: [] });
         expect(await countUnsent(device.disk.storage)).toBe(0);
         for (const threadId of threadIdsOf(device)) {
+          device.engine().setViewing(threadId);
+          device.engine().setViewing(null);
           while (stateOf(device).conversations[threadId]!.hasOlder) await device.engine().loadOlder(threadId);
           expect(stateOf(device).conversations[threadId]).toMatchObject({ loading: null, failure: null });
         }
