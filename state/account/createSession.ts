@@ -43,16 +43,21 @@ export function createSession(base: BaseServices): Session {
   const leftovers = createLeftovers(saved, createApi(api.baseUrl));
   const location = createLocationReporter(base, saved);
   const deviceOwner = (): SessionState['expired'] => getState().profile ?? getState().expired;
+  // A deletion ends the token before its own answer arrives, and a 401 in between is no reason to open Login.
+  let deletion = Promise.resolve();
 
-  function onExpired(): void {
-    const owner = deviceOwner();
-    const expired = owner && { userId: owner.userId, username: owner.username };
-    void saved.change({ token: null, profile: null, expired });
+  async function expire(refusedToken: string): Promise<void> {
+    // A tab that has slept through a change of user must not write over the new sign-in.
+    await followOtherTab();
+    const { token, profile } = getState();
+    if (token !== refusedToken || !profile) return;
+    const { userId, username } = profile;
+    await saved.change({ token: null, profile: null, expired: { userId, username } });
   }
 
   subscribe(({ token }, before) => {
     if (token === before.token) return;
-    api.setCredentials(token ? { token, onExpired } : null);
+    api.setCredentials(token ? { token, onExpired: () => void deletion.then(() => expire(token)) } : null);
     queryClient.removeQueries({ queryKey: ['user'] });
   });
 
@@ -133,9 +138,12 @@ export function createSession(base: BaseServices): Session {
     refresh,
     changeProfile: (data) => takeProfile({ method: 'PATCH', data }),
     logOut,
-    async requestDeletion() {
-      await api.json(profileSchema, { method: 'POST', url: '/me/deletion-request' });
-      await logOut();
+    requestDeletion() {
+      const request = api
+        .json(profileSchema, { method: 'POST', url: '/me/deletion-request', data: {} })
+        .then(logOut);
+      deletion = request.catch(() => {});
+      return request;
     },
     start() {
       void leftovers.erase();

@@ -38,9 +38,11 @@ export function createLeftovers(saved: SavedSignIn, signedOutApi: Api): Leftover
 
   async function revokeToken(token: string): Promise<void> {
     const headers = { Authorization: `Bearer ${token}` };
-    await signedOutApi.send({ method: 'POST', url: '/auth/logout', headers }).catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.code === 'unauthenticated')) throw error;
-    });
+    await signedOutApi
+      .send({ method: 'POST', url: '/auth/logout', data: {}, headers })
+      .catch((error: unknown) => {
+        if (!(error instanceof ApiError && error.code === 'unauthenticated')) throw error;
+      });
   }
 
   return {

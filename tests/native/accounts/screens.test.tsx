@@ -1,6 +1,6 @@
 import { createApi } from '@faodoi/core/api/client';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CREWS } from '../../../dev/testLogins';
 import { startBackend } from '../support/backend';
 import { openApp } from '../support/openApp';
@@ -97,7 +97,7 @@ test('a 401 in the middle of an edit returns to Login', async () => {
   const headers = { Authorization: `Bearer ${token}` };
   const save = screen.getByRole('button', { name: 'Save changes' });
   await type('Team or unit', 'Too late');
-  await createApi(backend.url).send({ method: 'POST', url: '/auth/logout', headers });
+  await act(() => createApi(backend.url).send({ method: 'POST', url: '/auth/logout', headers }));
   fireEvent.press(save);
   expect(await screen.findByLabelText('Username')).toHaveDisplayValue(crew.username);
   expect(app.getPathname()).toBe('/login');

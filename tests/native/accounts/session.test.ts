@@ -1,10 +1,10 @@
 // The session without screens: races, kills and a failing keychain.
 import { createApi } from '@faodoi/core/api/client';
 import { HOUR, MINUTE } from '@faodoi/core/time/units';
-import { afterAll, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { createSession } from '../../../state/account/createSession';
+import { createSession, type Session } from '../../../state/account/createSession';
 import { createBaseServices } from '../../../state/baseServices';
 import { registration } from '../../support/accountData';
 import { startBackend } from '../support/backend';
@@ -16,6 +16,13 @@ beforeAll(async () => {
   backend = await startBackend();
 });
 afterAll(() => backend.close());
+// A report or a logout still under way would write into the next test's keychain.
+const launched: Session[] = [];
+afterEach(async () => {
+  for (const { location } of launched.splice(0))
+    await eventually(() => expect(location.getState().sending).toBe(false));
+  await eventually(() => expect(keychain.get('faodoi.signIn') ?? '').not.toContain('"toRevoke":["'));
+});
 beforeEach(() => {
   keychain.clear();
   setLocationPermission(true);
@@ -32,6 +39,7 @@ async function launch() {
   const session = createSession(base);
   const remove = jest.fn(async (_userId: string) => {});
   session.addUserData({ countUnsent: async () => 2, remove });
+  launched.push(session);
   await session.restored;
   return { ...base, session, remove };
 }
@@ -91,6 +99,35 @@ test('the data of a user who asked for deletion elsewhere goes when this phone l
   await session.refresh();
   await expect(session.logIn(details, agree)).rejects.toMatchObject({ code: 'deletion_pending' });
   expect(remove.mock.calls).toEqual([[userId]]);
+});
+
+test('a 401 that overtakes the answer to a deletion request does not open Login', async () => {
+  const { session, api } = await launchSignedIn();
+  const { json } = api;
+  jest.spyOn(api, 'json').mockImplementationOnce((...request) => json(...request).finally(session.refresh));
+  const expiries = jest.fn();
+  session.subscribe(({ expired }) => expired && expiries());
+  await session.requestDeletion();
+  expect(session.getState().token).toBeNull();
+  expect(expiries).not.toHaveBeenCalled();
+});
+
+test('a deletion request with a token that had already ended keeps the data and asks for a login', async () => {
+  const { session, token, remove, userId } = await launchSignedIn();
+  await callWith(token, 'POST', '/auth/logout');
+  await expect(session.requestDeletion()).rejects.toMatchObject({ code: 'unauthenticated' });
+  await eventually(() => expect(session.getState().expired).toMatchObject({ userId }));
+  expect(remove).not.toHaveBeenCalled();
+});
+
+test('a tab that slept through a change of user takes the new sign-in when its own is refused', async () => {
+  const asleep = await launchSignedIn();
+  const { session } = await launch();
+  await callWith(asleep.token, 'POST', '/auth/logout');
+  await session.register(registration(), agree);
+  await asleep.session.refresh();
+  await eventually(() => expect(asleep.session.getState().token).toBe(session.getState().token));
+  expect(asleep.remove.mock.calls).toEqual([[asleep.userId]]);
 });
 
 test('a removal that failed at logout is done at the next start', async () => {
