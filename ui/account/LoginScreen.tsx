@@ -3,14 +3,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSignIn } from '../../state/account/useSignIn';
 import { useWords } from '../../state/hooks';
 import { useServices } from '../../state/services';
+import { space } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Card, Hairline } from '../Card';
-import { Section } from '../Section';
+import { Card } from '../Card';
 import { Text } from '../Text';
 import { CredentialFields } from './fields';
 import { RequestBanner } from './RequestBanner';
@@ -37,13 +38,16 @@ export function LoginScreen(): ReactNode {
         </FormProvider>
         <RequestBanner error={attempt.error} onRetry={submit} />
         <Button kind="main" label={t('account.logIn')} busy={attempt.busy} onPress={submit} />
-        <Text variant="note">{t('account.logInLocation')}</Text>
-        <Hairline />
-        <Text variant="note">{t('account.forgotPassword')}</Text>
-      </Card>
-      <Section label={t('account.noAccount')}>
         <Button label={t('account.register')} onPress={() => router.navigate('/register')} />
-      </Section>
+      </Card>
+      <View style={styles.notes}>
+        <Text variant="note">{t('account.logInLocation')}</Text>
+        <Text variant="note">{t('account.forgotPassword')}</Text>
+      </View>
     </SignInFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: { gap: space.sm, paddingHorizontal: space.sm },
+});

@@ -4,7 +4,6 @@ const en = {
   logInLocation: 'When a crew member logs in, their position is sent to central control once.',
   forgotPassword: 'Forgot your password? Ask central control to reset it.',
   signInEnded: 'Any unsent messages are kept, and go out when you log in.',
-  noAccount: 'No account yet?',
   register: 'Register',
   registerIntro: 'For members of fire crews. Central control sees your name, unit and phone number.',
 
@@ -74,7 +73,6 @@ const th: typeof en = {
   logInLocation: 'เมื่อสมาชิกชุดปฏิบัติการเข้าสู่ระบบ แอปจะส่งตำแหน่งให้ศูนย์สั่งการหนึ่งครั้ง',
   forgotPassword: 'หากลืมรหัสผ่าน ติดต่อศูนย์สั่งการเพื่อตั้งรหัสใหม่',
   signInEnded: 'ข้อความที่ยังไม่ได้ส่งยังอยู่ และจะส่งเมื่อคุณเข้าสู่ระบบ',
-  noAccount: 'ยังไม่มีบัญชี?',
   register: 'สมัครสมาชิก',
   registerIntro: 'สำหรับสมาชิกชุดปฏิบัติการดับไฟป่า ศูนย์สั่งการจะเห็นชื่อ หน่วยงาน และเบอร์โทรศัพท์ของคุณ',
 
