@@ -3,10 +3,11 @@ import { DAY } from '@faodoi/core/time/units';
 import { expect, test } from 'vitest';
 import { findByUsername } from '../../../server/accounts/users';
 import { createMember } from '../../support/accounts';
+import { connectCrew } from '../../support/chat';
 import { logInWithForm, signInDevice } from '../../support/signIn';
-import { accountSite, button, confirm, ON_THE_RIDGE, shown } from './harness';
+import { accountSite, button, confirm, ON_THE_RIDGE, shown, toasted } from './harness';
 
-const { app, newDevice, reportsOf } = await accountSite();
+const { app, url, newDevice, reportsOf } = await accountSite();
 
 test('acceptance 6: Location on login', async () => {
   const member = await createMember(app);
@@ -14,7 +15,7 @@ test('acceptance 6: Location on login', async () => {
   await page.goto('/');
   await button(page, 'Log in').click();
   await logInWithForm(page, member);
-  await shown(page, /^Location sent$/);
+  await toasted(page, 'Location sent');
   await page.waitForURL('/');
 
   await button(page, 'Profile').click();
@@ -39,13 +40,15 @@ test('acceptance 7: Permission denied', async () => {
 
   await context.grantPermissions(['geolocation']);
   await button(page, 'Send my location now').click();
-  await shown(page, /^Location sent$/);
+  await toasted(page, 'Location sent');
   expect(await reportsOf(member)).toMatchObject([{ reason: 'manual' }]);
   expect(await page.getByText('Location not sent').count()).toBe(0);
 });
 
 test('acceptance 12: Data deletion', async () => {
   const member = await createMember(app);
+  const crew = await connectCrew(url, member);
+  await crew.say('Fire is out');
   const { page } = await newDevice();
   await signInDevice(page, member);
   await page.goto('/profile');
@@ -53,11 +56,14 @@ test('acceptance 12: Data deletion', async () => {
   expect(await findByUsername(app.db, member.username)).toMatchObject({ deletion_requested_at: null });
 
   await confirm(page, 'Request data deletion', 'Delete my data');
-  await shown(page, 'Deletion requested');
+  await toasted(page, 'Deletion requested. You are logged out');
   await page.waitForURL('/');
+  await crew.closed;
   const row = await findByUsername(app.db, member.username);
   expect(row!.deletion_due_at!.getTime() - row!.deletion_requested_at!.getTime()).toBe(7 * DAY);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(new RegExp([member.token, member.userId, member.username].join('|')));
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp([member.token, member.userId, member.username].join('|')));
 
   await button(page, 'Log in').click();
   await logInWithForm(page, member);

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { changeUser, findByUsername } from '../../../server/accounts/users';
+import { seriousFindings } from '../../support/accessibility';
 import { createMember, createOperator } from '../../support/accounts';
 import { logInWithForm, signInDevice } from '../../support/signIn';
-import { accountSite, button, confirm, field, ON_THE_RIDGE, shown } from './harness';
+import { accountSite, button, confirm, field, ON_THE_RIDGE, shown, toasted } from './harness';
 
 const { app, newDevice } = await accountSite();
 
@@ -33,10 +34,11 @@ test('a Thai crew registers by keyboard, told beside each field what is wrong', 
   await page.getByRole('checkbox').press('Space');
   await button(page, 'สมัครสมาชิก').press('Enter');
   await expect.poll(() => noteBeside('ชื่อผู้ใช้')).toContain('ชื่อผู้ใช้นี้มีคนใช้แล้ว');
+  expect(await seriousFindings(page)).toEqual([]);
 
   await field(page, 'ชื่อผู้ใช้').fill('Hot๒');
   await button(page, 'สมัครสมาชิก').click();
-  await shown(page, 'ส่งตำแหน่งแล้ว');
+  await toasted(page, 'ส่งตำแหน่งแล้ว');
   await page.waitForURL('/');
   expect(await findByUsername(app.db, 'hot2')).toMatchObject({
     full_name: 'ชุดฮอด ๒',
@@ -52,6 +54,7 @@ test('Login tells a wrong password, no connection and a slow one apart, and keep
   await page.goto('/login');
   await logInWithForm(page, { ...operator, password: 'not the password' });
   await shown(page, 'Wrong username or password');
+  expect(await seriousFindings(page)).toEqual([]);
   expect(await page.getByText('Your sign-in has ended').count()).toBe(0);
 
   await context.setOffline(true);
@@ -80,11 +83,12 @@ test('a profile edit survives a failed save and a slip of the back button, and u
   await context.setOffline(true);
   await button(page, 'Save changes').click();
   await shown(page, 'Your changes are not saved yet');
+  expect(await seriousFindings(page)).toEqual([]);
   await confirm(page, 'Back', 'Keep editing');
 
   await context.setOffline(false);
   await button(page, 'Retry').click();
-  await shown(page, /^Saved$/);
+  await toasted(page, 'Saved');
   expect(await findByUsername(app.db, member.username)).toMatchObject({
     phone: '053123456',
     unit: 'Changed elsewhere',
@@ -104,7 +108,7 @@ test('an operator who has no phone can change their name, and is asked for no lo
   await page.goto('/profile');
   await field(page, 'Full name').fill('<b>Night desk</b>');
   await button(page, 'Save changes').click();
-  await shown(page, /^Saved$/);
+  await toasted(page, 'Saved');
   expect((await findByUsername(app.db, operator.username))?.full_name).toBe('<b>Night desk</b>');
   expect(await page.getByText(/location/).count()).toBe(0);
 });

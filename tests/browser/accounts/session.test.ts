@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { endSessions } from '../../../server/accounts/sessions';
 import { createMember, createOperator } from '../../support/accounts';
 import { logInWithForm, signInDevice } from '../../support/signIn';
-import { accountSite, button, confirm, field, ON_THE_RIDGE, shown } from './harness';
+import { accountSite, button, confirm, field, ON_THE_RIDGE, shown, toasted } from './harness';
 
 const { app, newDevice, reportsOf } = await accountSite();
 
@@ -30,7 +30,7 @@ test('a report whose answer was lost is sent again and stored once', async () =>
   await button(page, 'Send my location now').click();
   await shown(page, 'Location not sent');
   await button(page, 'Retry').click();
-  await shown(page, /^Location sent$/);
+  await toasted(page, 'Location sent');
   expect(await reportsOf(member)).toHaveLength(1);
 });
 
