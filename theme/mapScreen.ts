@@ -2,12 +2,10 @@
 export const mapScreen = {
   /** A lower screen gives up the panel's small print, so that the map stays the main thing. */
   tallFrom: 660,
-  /** With less map than this above the panel or the sheet, the filter chips give way. */
-  roomyFrom: 280,
   /** A phone on its side is too low for a panel, and gets a narrow column. */
   sideways: { below: 500, from: 600, column: 320 },
   /** Until they have been measured. */
-  estimate: { controls: 112, panel: 150 },
+  estimate: { controls: 112, panel: 164 },
   share: { panel: 0.64, sheet: 0.56 },
   grabber: { width: 36, height: 4 },
   mark: { sm: 14, lg: 22 },

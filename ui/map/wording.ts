@@ -37,12 +37,14 @@ export function placeText(areas: Areas | undefined, point: LatLon, { t, language
   return area ? formatPlace(areas, area, language) : t('share.outside');
 }
 
-export function filterTexts({ query }: Reading, { t }: Wording): string[] {
+/** `brief` leaves out the choices that narrow nothing. */
+export function filterTexts({ query }: Reading, { t }: Wording, brief = false): string[] {
+  const { satellite, dayNight, days } = query;
   return [
-    query.satellite === 'ALL' ? t('map.allSatellites') : SATELLITE_NAMES[query.satellite],
-    t(`map.dayNight.${query.dayNight}`),
-    ...(query.days > 1 ? [t('map.days', { n: query.days })] : []),
-  ];
+    satellite === 'ALL' ? !brief && t('map.allSatellites') : SATELLITE_NAMES[satellite],
+    (dayNight !== 'BOTH' || !brief) && t(`map.dayNight.${dayNight}`),
+    days > 1 && t('map.days', { n: days }),
+  ].filter((text) => text !== false);
 }
 
 export function hiddenText({ lens }: Reading, { t }: Wording): string | null {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useWords } from '../../../state/hooks';
 import type { Reading } from '../../../state/map/reading';
 import { useServices } from '../../../state/services';
-import { space } from '../../../theme';
+import { size, space } from '../../../theme';
 import { TeamLayerChip } from '../../team/TeamLayerChip';
 import { Touchable } from '../../Touchable';
 import { filterTexts, hiddenText, roundText } from '../wording';
@@ -17,12 +17,12 @@ export function FilterChips({ reading, brief }: { reading: Reading; brief: boole
   const router = useRouter();
   const { view } = useServices().map;
   const marked = useStore(view, ({ mark }) => mark !== null);
-  const texts = filterTexts(reading, words);
+  const texts = filterTexts(reading, words, brief);
   const hidden = hiddenText(reading, words);
   const { round } = reading.lens;
   return (
     <View style={[styles.row, styles.all]}>
-      {!brief && (
+      {texts.length > 0 && (
         <Touchable
           aria-label={words.t('map.activeFilters', { chips: texts.join(', ') })}
           onPress={() => router.navigate('/filter')}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     rowGap: space.sm,
   },
-  all: { paddingVertical: space.sm, pointerEvents: 'box-none' },
+  all: { minHeight: size.target, paddingVertical: space.sm, pointerEvents: 'box-none' },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { Reading } from '../../../state/map/reading';
 import { size, space } from '../../../theme';
-import { mapScreen } from '../../../theme/mapScreen';
 import { AccountButton } from '../../account/AccountButton';
 import { AreaPill } from './AreaPill';
 import { FilterChips } from './FilterChips';
@@ -39,7 +38,7 @@ export function MapControls({
     <View style={[styles.controls, { top, left, right }]}>
       <View style={styles.words} onLayout={onLayout}>
         <AreaPill areaId={reading.query.areaId} />
-        <FilterChips reading={reading} brief={crowded && room < mapScreen.roomyFrom} />
+        <FilterChips reading={reading} brief={crowded} />
         <MapBanners reading={reading} brief={crowded} />
       </View>
       <View style={styles.buttons}>

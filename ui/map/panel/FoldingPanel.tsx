@@ -74,6 +74,7 @@ export function FoldingPanel({
         >
           <Grabber />
           <Headline
+            brief={!layout.tall}
             reading={reading}
             fold={{ open, toggle: () => dragging || onStop(open ? 'folded' : 'half') }}
           />

@@ -20,6 +20,7 @@ import { countText, coverageText, DASH, gapsText, joinParts, loadedText, roundTe
 
 interface HeadlineProps {
   reading: Reading;
+  brief?: boolean;
   fold?: { open: boolean; toggle(): void };
 }
 
@@ -32,7 +33,7 @@ function titleOf({ scene, trouble, count, tally, lens }: Reading, words: Wording
     : t('panel.countOfAll', { n: formatCount(count), all: formatCount(all) });
 }
 
-function periodOf({ scene, verdict, tally, lens }: Reading, words: Wording): string {
+function periodOf({ scene, verdict, tally, lens }: Reading, words: Wording, brief = false): string {
   const { t, language } = words;
   if (!scene || verdict.since === null) return DASH;
   const beyond = countOf(tally, { ...lens, inNorth: false });
@@ -40,7 +41,7 @@ function periodOf({ scene, verdict, tally, lens }: Reading, words: Wording): str
     lens.round === null
       ? t('panel.since', { time: formatTime(verdict.since, 'dayTime', language) })
       : roundText(lens.round, words),
-    beyond > 0 && t('panel.beyond', { n: formatCount(beyond) }),
+    beyond > 0 && t(brief ? 'panel.beyondBrief' : 'panel.beyond', { n: formatCount(beyond) }),
     !scene.places && tally.length > 0 && t('panel.unplaced'),
   ]);
 }
@@ -54,7 +55,7 @@ function cautionOf(reading: Reading, words: Wording): string {
   return joinParts([!reading.trouble && loadedText(reading, words), gaps]);
 }
 
-export function Headline({ reading, fold }: HeadlineProps): ReactNode {
+export function Headline({ reading, fold, brief }: HeadlineProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
   const { map } = useServices();
@@ -65,7 +66,7 @@ export function Headline({ reading, fold }: HeadlineProps): ReactNode {
       <Text variant="heading" testID="hotspot-count">
         {titleOf(reading, words)}
       </Text>
-      <Text variant="fine">{periodOf(reading, words)}</Text>
+      <Text variant="fine">{periodOf(reading, words, brief)}</Text>
       {caution !== '' && (
         <Text variant="fine" weight="strong" color="caution">
           {caution}

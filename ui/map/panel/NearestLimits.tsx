@@ -1,6 +1,5 @@
 // Above the Nearest list: each reason why its first row may not be the nearest fire.
 import { areaTitle } from '@faodoi/core/areas/names';
-
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
