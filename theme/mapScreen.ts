@@ -11,5 +11,6 @@ export const mapScreen = {
   mark: { sm: 14, lg: 22 },
   chart: { height: 52, bar: 44, least: 2 },
   ranking: { place: 22, bar: 4, figures: 56 },
+  chromeTextScale: 1.35,
   playStepMs: 1200,
 } as const;

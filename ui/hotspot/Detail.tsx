@@ -14,7 +14,7 @@ import { space } from '../../theme';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
 import { placeText } from '../map/wording';
-import { Text } from '../Text';
+import { ChromeText } from '../map/ChromeText';
 import { Coordinates } from './Coordinates';
 import { Distance } from './Facts';
 import { HotspotFacts } from './HotspotFacts';
@@ -42,14 +42,14 @@ export function Detail({ reading, selection, Scroller }: DetailProps): ReactNode
       <View style={styles.head}>
         {found && <SeverityMark large severity={found.hotspot.severity} dayNight={found.hotspot.dayNight} />}
         <View aria-live="polite" style={styles.title}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <ChromeText role="heading" aria-level={2} variant="heading">
             {found
               ? t('hotspot.severity', { severity: t(`share.severity.${found.hotspot.severity}`) })
               : t('map.markChip')}
-          </Text>
-          <Text variant="note" color="body">
+          </ChromeText>
+          <ChromeText variant="note" color="body">
             {placeText(areas, place, words)}
-          </Text>
+          </ChromeText>
         </View>
         <IconButton glyph={XIcon} label={t('common.close')} onPress={view.deselect} />
       </View>

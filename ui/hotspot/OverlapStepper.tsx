@@ -8,7 +8,7 @@ import { useWords } from '../../state/hooks';
 import type { Found } from '../../state/map/useSelection';
 import { size, space, themedStyles } from '../../theme';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { ChromeText } from '../map/ChromeText';
 
 type OverlapStepperProps = NonNullable<Found['overlap']> & { onStep(to: Hotspot): void };
 
@@ -19,9 +19,9 @@ export function OverlapStepper({ position, count, previous, next, onStep }: Over
   return (
     <View style={styles.stepper}>
       <IconButton glyph={CaretLeftIcon} label={t('hotspot.previous')} onPress={() => onStep(previous)} />
-      <Text variant="label" color="muted" centered aria-live="polite" style={styles.position}>
+      <ChromeText variant="label" color="muted" centered aria-live="polite" style={styles.position}>
         {t('hotspot.position', { position: formatCount(position), n: formatCount(count) })}
-      </Text>
+      </ChromeText>
       <IconButton glyph={CaretRightIcon} label={t('hotspot.next')} onPress={() => onStep(next)} />
     </View>
   );

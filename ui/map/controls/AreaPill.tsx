@@ -11,7 +11,7 @@ import { corner, size, space, usePalette } from '../../../theme';
 import { Glass } from '../../Glass';
 import { Icon } from '../../Icon';
 import { IconButton } from '../../IconButton';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 import { areaText } from '../wording';
 
@@ -41,9 +41,9 @@ export function AreaPill({ areaId }: { areaId: string | null }): ReactNode {
         style={[styles.path, areaId === null && styles.alone]}
       >
         {areaId === null && <Icon glyph={MagnifyingGlassIcon} color="muted" />}
-        <Text variant={parentId ? 'label' : 'body'} weight="strong" color="heading" style={styles.text}>
+        <ChromeText variant={parentId ? 'label' : 'body'} weight="strong" color="heading" style={styles.text}>
           {path}
-        </Text>
+        </ChromeText>
         {/* Its place is kept, so that a refresh moves nothing. */}
         <ActivityIndicator aria-hidden animating={loading} color={accent} />
       </Touchable>

@@ -5,7 +5,7 @@ import { useWords } from '../../../state/hooks';
 import { corner, shadow, size, space, themedStyles } from '../../../theme';
 import { Glass } from '../../Glass';
 import { Icon } from '../../Icon';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 
 /** Reaches beyond the chips on each side, which makes a full target without spreading the rows apart. */
@@ -17,10 +17,22 @@ export const CHIP_REACH = {
 export function Chip({ text }: { text: string }): ReactNode {
   return (
     <Glass style={useStyles().chip}>
-      <Text variant="fine" weight="strong" color="heading">
+      <ChromeText variant="fine" weight="strong" color="heading">
         {text}
-      </Text>
+      </ChromeText>
     </Glass>
+  );
+}
+
+/** What the server has to say to everyone, such as that its data is a demo. */
+export function NoticeChip({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="note" style={[styles.chip, styles.notice]}>
+      <ChromeText variant="fine" weight="strong" color="card" style={styles.text}>
+        {text}
+      </ChromeText>
+    </View>
   );
 }
 
@@ -31,9 +43,9 @@ export function RemovableChip({ text, onRemove }: { text: string; onRemove: () =
   return (
     <Touchable aria-label={t('map.removeChip', { chip: text })} onPress={onRemove} style={styles.reach}>
       <View style={[styles.chip, styles.removable]}>
-        <Text variant="fine" weight="strong" color="onAccent" style={styles.text}>
+        <ChromeText variant="fine" weight="strong" color="onAccent" style={styles.text}>
           {text}
-        </Text>
+        </ChromeText>
         <Icon glyph={XIcon} size="sm" color="onAccent" />
       </View>
     </Touchable>
@@ -50,6 +62,7 @@ const useStyles = themedStyles((palette) => ({
     gap: space.xs,
   },
   removable: { paddingRight: space.sm, backgroundColor: palette.gradientTo, ...shadow.floating },
+  notice: { maxWidth: '100%', backgroundColor: palette.heading },
   reach: { ...CHIP_REACH, maxWidth: '100%' },
   text: { flexShrink: 1 },
 }));

@@ -9,13 +9,14 @@ import { size, space } from '../../../theme';
 import { TeamLayerChip } from '../../team/TeamLayerChip';
 import { Touchable } from '../../Touchable';
 import { filterTexts, hiddenText, roundText } from '../wording';
-import { Chip, CHIP_REACH, RemovableChip } from './Chip';
+import { Chip, CHIP_REACH, NoticeChip, RemovableChip } from './Chip';
 
 /** Describes the dots on screen, which after a failed load are not those of the stored filter. */
 export function FilterChips({ reading, brief }: { reading: Reading; brief: boolean }): ReactNode {
   const words = useWords();
   const router = useRouter();
-  const { view } = useServices().map;
+  const { view, status } = useServices().map;
+  const notice = useStore(status.remembered, (state) => state.notice?.[words.language]);
   const marked = useStore(view, ({ mark }) => mark !== null);
   const texts = filterTexts(reading, words, brief);
   const hidden = hiddenText(reading, words);
@@ -44,6 +45,7 @@ export function FilterChips({ reading, brief }: { reading: Reading; brief: boole
         />
       )}
       <TeamLayerChip />
+      {notice !== undefined && <NoticeChip text={notice} />}
     </View>
   );
 }

@@ -14,7 +14,7 @@ import { useServices } from '../../../state/services';
 import { corner, size, space, themedStyles } from '../../../theme';
 import { Button } from '../../Button';
 import { Icon } from '../../Icon';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 import { countText, coverageText, DASH, gapsText, joinParts, loadedText, roundText } from '../wording';
 
@@ -48,11 +48,10 @@ function periodOf({ scene, verdict, tally, lens }: Reading, words: Wording, brie
 
 function cautionOf(reading: Reading, words: Wording): string {
   const chosen = reading.rounds.find(({ round }) => round === reading.lens.round);
-  const gaps = chosen
-    ? (chosen.count === null || chosen.missing.length > 0) && coverageText(chosen, words)
-    : gapsText(reading, words);
+  const shortfall =
+    chosen && (chosen.count === null || chosen.missing.length > 0) && coverageText(chosen, words);
   // In trouble, the banner gives the load time.
-  return joinParts([!reading.trouble && loadedText(reading, words), gaps]);
+  return joinParts([!reading.trouble && loadedText(reading, words), shortfall || gapsText(reading, words)]);
 }
 
 export function Headline({ reading, fold, brief }: HeadlineProps): ReactNode {
@@ -63,14 +62,14 @@ export function Headline({ reading, fold, brief }: HeadlineProps): ReactNode {
   const caution = cautionOf(reading, words);
   const lines = (
     <View style={styles.lines}>
-      <Text variant="heading" testID="hotspot-count">
+      <ChromeText variant="heading" testID="hotspot-count">
         {titleOf(reading, words)}
-      </Text>
-      <Text variant="fine">{periodOf(reading, words, brief)}</Text>
+      </ChromeText>
+      <ChromeText variant="fine">{periodOf(reading, words, brief)}</ChromeText>
       {caution !== '' && (
-        <Text variant="fine" weight="strong" color="caution">
+        <ChromeText variant="fine" weight="strong" color="caution">
           {caution}
-        </Text>
+        </ChromeText>
       )}
     </View>
   );

@@ -10,7 +10,7 @@ import { useServices } from '../../../state/services';
 import { corner, size, space, themedStyles } from '../../../theme';
 import { SeverityMark } from '../../hotspot/SeverityMark';
 import { Icon } from '../../Icon';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 import { countOrDash } from '../wording';
 
@@ -29,7 +29,7 @@ export function Legend({ reading }: { reading: Reading }): ReactNode {
         {(['D', 'N'] as const).map((dayNight) => (
           <View key={dayNight} style={styles.key}>
             <SeverityMark dayNight={dayNight} />
-            <Text variant="fine">{t(`map.dayNight.${dayNight}`)}</Text>
+            <ChromeText variant="fine">{t(`map.dayNight.${dayNight}`)}</ChromeText>
           </View>
         ))}
       </View>
@@ -66,11 +66,11 @@ function Entry({
     >
       <View style={styles.key}>
         {shown ? <SeverityMark severity={severity} /> : <Icon glyph={EyeSlashIcon} size="sm" color="muted" />}
-        <Text variant="fine">{name}</Text>
+        <ChromeText variant="fine">{name}</ChromeText>
       </View>
-      <Text variant="label" color={shown ? 'heading' : 'muted'}>
+      <ChromeText variant="label" color={shown ? 'heading' : 'muted'}>
         {figure}
-      </Text>
+      </ChromeText>
     </Touchable>
   );
 }

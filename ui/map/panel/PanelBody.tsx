@@ -6,7 +6,7 @@ import { useOwnPosition, useWords } from '../../../state/hooks';
 import type { Reading } from '../../../state/map/reading';
 import { size, space, themedStyles } from '../../../theme';
 import { Hairline } from '../../Card';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 import { useLocate } from '../useLocate';
 import { DataTab } from './DataTab';
@@ -43,9 +43,9 @@ export function PanelBody({ reading, tab, onTab }: PanelBodyProps): ReactNode {
             onPress={() => choose(each)}
             style={[styles.tab, each === tab && styles.chosen]}
           >
-            <Text variant="label" color={each === tab ? 'accent' : 'muted'} centered>
+            <ChromeText variant="label" color={each === tab ? 'accent' : 'muted'} centered>
               {t(`panel.tabs.${each}`)}
-            </Text>
+            </ChromeText>
           </Touchable>
         ))}
       </View>

@@ -15,16 +15,16 @@ import type { ChartRound, Reading } from '../../../state/map/reading';
 import { corner, severityColors, size, space, themedStyles } from '../../../theme';
 import { mapScreen } from '../../../theme/mapScreen';
 import { Icon } from '../../Icon';
-import { Text, type TextProps } from '../../Text';
+import type { TextProps } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { countOrDash } from '../wording';
 
 /** Up to this many bars have room for a count and a date each. */
 const ROOMY_UP_TO = 3;
 const { chart } = mapScreen;
 
-/** The slider speaks its value in full, so these may stay small enough to fit. */
 const Tick = (props: TextProps): ReactNode => (
-  <Text variant="fine" centered numberOfLines={1} maxFontSizeMultiplier={1.2} {...props} />
+  <ChromeText variant="fine" centered numberOfLines={1} {...props} />
 );
 
 export function RoundBars({ reading }: { reading: Reading }): ReactNode {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../../state/hooks';
 import type { Reading } from '../../../state/map/reading';
 import { space } from '../../../theme';
-import { Text } from '../../Text';
+import { ChromeText } from '../ChromeText';
 import { DASH } from '../wording';
 import { satelliteLines } from './satelliteLines';
 
@@ -17,16 +17,16 @@ export function SmallPrint({ reading, brief }: { reading: Reading; brief?: boole
   );
   return (
     <View style={styles.print}>
-      {!brief && <Text variant="fine">{t('panel.legendNote')}</Text>}
+      {!brief && <ChromeText variant="fine">{t('panel.legendNote')}</ChromeText>}
       <View style={styles.satellites}>
-        {lines.length === 0 && <Text variant="fine">{DASH}</Text>}
+        {lines.length === 0 && <ChromeText variant="fine">{DASH}</ChromeText>}
         {lines.map(({ satellite, state, age }) => (
-          <Text key={satellite} variant="fine">
-            <Text variant="fine" weight="strong" color="body">
+          <ChromeText key={satellite} variant="fine">
+            <ChromeText variant="fine" weight="strong" color="body">
               {SATELLITE_NAMES[satellite]}
-            </Text>{' '}
+            </ChromeText>{' '}
             {state === 'current' ? (age ?? DASH) : t(`panel.state.${state}`)}
-          </Text>
+          </ChromeText>
         ))}
       </View>
     </View>
