@@ -9,6 +9,12 @@ import { startBackend } from '../support/backend';
 import { layOutMap, nativeLayer, nativeSource, tapMap } from '../support/map';
 import { openApp } from '../support/openApp';
 
+// expo-router's test library puts Reanimated's own mock in its place, and that lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
 const mockEmbedded: { hash: string | null; text: string | null } = { hash: null, text: null };
 jest.mock('../../../device/embeddedAreas', () => ({
   get embeddedAreasHash() {
