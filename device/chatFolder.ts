@@ -34,6 +34,7 @@ export function openChatFolder(userId: string): ChatFolder {
   const created = (async () => [records, replacements, unsent].forEach((folder) => folder.create(ENSURE)))();
 
   function writeWhole(target: File, content: string | Uint8Array): File {
+    if (!home.exists) throw new Error('The chat folder has been removed');
     const file = new File(home, 'partial');
     file.write(content);
     file.moveSync(target, { overwrite: true });

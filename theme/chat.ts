@@ -23,3 +23,6 @@ export const photoGround = '#050B18';
 
 /** A well inside one's own bubble, dark enough to keep white text readable. */
 export const wellOnAccent = 'rgba(4, 28, 48, 0.28)';
+
+/** How much of the accent an action's outline takes, as hexadecimal alpha. */
+export const PILL_EDGE_ALPHA = '59';

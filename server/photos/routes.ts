@@ -56,14 +56,12 @@ export const photoRoutes: FastifyPluginAsyncZod<{ photos: PhotoStore }> = async 
     async (request, reply) => {
       const photo = await preparePhoto(await readUpload(request));
       const photoId = await photos.save(request.user.id, photo);
-      return reply
-        .code(201)
-        .send({
-          photoId,
-          photoPath: photoPathOf(photoId),
-          photoWidth: photo.width,
-          photoHeight: photo.height,
-        });
+      return reply.code(201).send({
+        photoId,
+        photoPath: photoPathOf(photoId),
+        photoWidth: photo.width,
+        photoHeight: photo.height,
+      });
     },
   );
 

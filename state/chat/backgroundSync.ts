@@ -12,7 +12,7 @@ import { openChatPorts } from './chatPorts';
 /** Enough for a photo on a weak link. The system may end the task sooner, which loses nothing. */
 const LIMIT_MS = 2 * MINUTE;
 
-/** Resolves to whether the server was reached. */
+/** Resolves to false if the server was needed and could not be reached. */
 export async function syncInBackground(): Promise<boolean> {
   const apiUrl = apiAddress();
   if (!apiUrl) return false;
@@ -26,6 +26,9 @@ export async function syncInBackground(): Promise<boolean> {
 
   const ports = openChatPorts(base.api, { token, profile });
   const state = await syncOnce(ports, LIMIT_MS);
+  await signIn.reload();
+  if (signIn.store.getState().token !== token) return true;
+
   const { t } = base.translator;
   await Promise.all(Object.keys(state.threads).map((threadId) => announceUnread(threadId, state, ports, t)));
   showUnreadCount(totalUnread(profile.role, state.threads), t('common.appName'));

@@ -38,15 +38,9 @@ export function useConnection(): ChatState['connection'] {
 
 /** Marks the thread as in view while its screen is on top and the app is in front. */
 export function useViewing(threadId: string): void {
-  const { engine } = useUserChat();
+  const { view } = useUserChat();
   const foreground = useStore(useServices().presence, (presence) => presence.foreground);
-  useFocusEffect(
-    useCallback(() => {
-      if (!foreground) return;
-      engine.setViewing(threadId);
-      return () => engine.setViewing(null);
-    }, [engine, threadId, foreground]),
-  );
+  useFocusEffect(useCallback(() => (foreground ? view(threadId) : undefined), [view, threadId, foreground]));
 }
 
 export function usePhoto({ photoPath, ownClientId }: PhotoAddress, size: PhotoSize): UseQueryResult<string> {

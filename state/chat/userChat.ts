@@ -9,7 +9,7 @@ import { signalArrival } from '../../device/arrivalSignal';
 import { withdrawNotices } from '../../device/notifications';
 import { showUnreadCount } from '../../device/unreadCount';
 import type { BaseServices } from '../baseServices';
-import { stopAll } from '../lifecycle';
+import { stopAll, type Stop } from '../lifecycle';
 import { announceUnread } from './announce';
 import { openChatPorts } from './chatPorts';
 import { createPhotoLoader, type PhotoLoader } from './photoLoader';
@@ -22,6 +22,8 @@ export interface UserChat {
   role: Role;
   engine: ChatEngine;
   loadPhoto: PhotoLoader;
+  /** Puts a thread in view. The last screen may let go after the next has taken over. */
+  view(threadId: string): Stop;
   /** Resolves once nothing more will be saved. */
   stop(): Promise<void>;
 }
@@ -31,6 +33,7 @@ export function startUserChat({ api, presence, translator }: BaseServices, signI
   const { role } = ports.user;
   const engine = createChatEngine(ports);
   let signalledAt = -Infinity;
+  let views = 0;
 
   function tell({ threadId }: Message): void {
     if (!presence.getState().foreground)
@@ -64,6 +67,13 @@ export function startUserChat({ api, presence, translator }: BaseServices, signI
     ...ports.user,
     engine,
     loadPhoto: createPhotoLoader(api, ports.cache),
+    view(threadId) {
+      const own = ++views;
+      engine.setViewing(threadId);
+      return () => {
+        if (own === views) engine.setViewing(null);
+      };
+    },
     stop() {
       stopListening();
       showCount(0);

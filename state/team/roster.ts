@@ -6,7 +6,7 @@ import type { Crew } from '@faodoi/core/contract/team';
 import { distanceM, type LatLon } from '@faodoi/core/coordinates/geometry';
 import { searchKey } from '@faodoi/core/i18n/searchKey';
 
-export type RosterGroup = 'waiting' | 'unseen' | 'others' | 'everyone';
+export type RosterGroup = 'waiting' | 'unseen' | 'others' | 'crews';
 
 /** A heading, or a crew's thread id. */
 export type RosterItem = { group: RosterGroup; count: number } | string;
@@ -54,7 +54,7 @@ export function roster(
   return (['waiting', 'unseen', 'others'] as const).flatMap((group): RosterItem[] => {
     const ids = sorted.filter((crew) => standing(crew).group === group).map(({ threadId }) => threadId);
     const alone = group === 'others' && ids.length === sorted.length;
-    const heading: RosterItem[] = [{ group: alone ? 'everyone' : group, count: ids.length }];
+    const heading: RosterItem[] = [{ group: alone ? 'crews' : group, count: ids.length }];
     return ids.length === 0 ? [] : heading.concat(ids);
   });
 }

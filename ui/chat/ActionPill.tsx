@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { corner, size, space, themedStyles, usePalette } from '../../theme';
+import { PILL_EDGE_ALPHA } from '../../theme/chat';
 import type { ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -34,7 +35,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.gutter,
     borderRadius: corner.pill,
     borderWidth: size.hairline,
-    borderColor: palette.hairline,
+    borderColor: `${palette.accent}${PILL_EDGE_ALPHA}`,
     backgroundColor: palette.card,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { useChatState } from '../../state/chat/hooks';
 import { summarise } from '../../state/chat/summary';
 import { useNow, useWords } from '../../state/hooks';
 import { describeDelay } from '../../state/team/ages';
-import { corner, size, space, themedStyles, usePalette } from '../../theme';
+import { corner, size, space, themedStyles, usePalette, type ColorName } from '../../theme';
 import { Badge } from '../Badge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -22,10 +22,16 @@ interface CrewRowProps {
   onOpen: (threadId: string) => void;
 }
 
-function Tag({ tone, label }: { tone: 'accent' | 'caution' | 'danger'; label: string }): ReactNode {
+interface TagProps {
+  tone: 'accent' | 'caution' | 'danger';
+  label: string;
+  ground?: ColorName;
+}
+
+function Tag({ tone, label, ground }: TagProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.tag, { backgroundColor: usePalette()[`${tone}Wash`] }]}>
+    <View style={[styles.tag, { backgroundColor: usePalette()[ground ?? `${tone}Wash`] }]}>
       <Text variant="fine" weight="strong" color={tone}>
         {label}
       </Text>
@@ -81,7 +87,13 @@ export const CrewRow = memo(function CrewRow({
         )}
         {(waitingSince || unseenSince || failed) && (
           <View style={styles.tags}>
-            {waitingSince && <Tag tone="accent" label={describeDelay('waiting', waitingSince, now, t)} />}
+            {waitingSince && (
+              <Tag
+                tone="accent"
+                ground={open ? 'card' : undefined}
+                label={describeDelay('waiting', waitingSince, now, t)}
+              />
+            )}
             {unseenSince && <Tag tone="caution" label={describeDelay('unseen', unseenSince, now, t)} />}
             {failed && <Tag tone="danger" label={t('team.notSent')} />}
           </View>

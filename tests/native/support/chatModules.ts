@@ -1,5 +1,9 @@
 // The native halves of the chat's libraries. Files go through expo-file-system's own mock, which is in memory.
 import { jest } from '@jest/globals';
+import FormData from 'react-native/Libraries/Network/FormData';
+
+// A phone's forms can name a file, and axios looks for the class as it loads.
+Object.assign(globalThis, { FormData });
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

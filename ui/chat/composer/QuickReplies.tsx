@@ -15,7 +15,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { feelChoice } from '../../../device/haptics';
 import { useChatState, useUserChat } from '../../../state/chat/hooks';
 import { useWords } from '../../../state/hooks';
-import { corner, space, usePalette } from '../../../theme';
+import { corner, size, space, usePalette } from '../../../theme';
 import { Button } from '../../Button';
 import type { Glyph } from '../../Icon';
 import { IconButton } from '../../IconButton';
@@ -50,7 +50,7 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
   const send = useSend();
   const sendPosition = useSendPosition();
   const wide = useIsWide();
-  const { ground } = usePalette();
+  const { ground, hairline } = usePalette();
   const crewWaits = useChatState(({ threads }) => Boolean(threads[threadId]?.waitingSince));
   const [unfolded, setUnfolded] = useState(false);
   const [locating, setLocating] = useState(false);
@@ -87,7 +87,19 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
 
   if (hidden) return null;
   // One tap takes a crew that needs no more than that off the waiting list.
-  if (role === 'control') return crewWaits && <View style={styles.pills}>{pill('acknowledged')}</View>;
+  if (role === 'control') {
+    const label = t('chat.replyWith', { text: QUICK_REPLIES.acknowledged[language] });
+    return (
+      crewWaits && (
+        <ActionPill
+          glyph={CheckCircleIcon}
+          label={label}
+          onPress={() => choose('acknowledged')}
+          style={styles.answer}
+        />
+      )
+    );
+  }
 
   const pills = (Object.keys(GLYPHS) as Reply[]).map(pill);
   const group = {
@@ -97,7 +109,11 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
   } as const;
   if (wide || unfolded) {
     return (
-      <ScrollView {...group} style={styles.tray} contentContainerStyle={[styles.pills, styles.wrapped]}>
+      <ScrollView
+        {...group}
+        style={[styles.tray, { borderTopColor: hairline }]}
+        contentContainerStyle={[styles.pills, styles.wrapped]}
+      >
         {pills}
         {unfolded && (
           <Button
@@ -130,9 +146,10 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
 const styles = StyleSheet.create({
   folded: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: space.md },
   fade: { alignSelf: 'stretch', width: space.gutter, marginLeft: -space.gutter, pointerEvents: 'none' },
-  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '65%' },
+  answer: { alignSelf: 'flex-end', marginHorizontal: space.md, marginTop: space.xs },
+  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', borderTopWidth: size.hairline },
   pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', paddingTop: space.md },
   cell: { flexGrow: 1, flexBasis: '40%' },
   tile: {
     justifyContent: 'flex-start',

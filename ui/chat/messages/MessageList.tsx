@@ -1,12 +1,10 @@
-import { readSeqOf, unreadFor } from '@faodoi/core/chat/marks';
-import type { Message } from '@faodoi/core/contract/chat';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { useChatState, useUserChat } from '../../../state/chat/hooks';
-import { threadRows, type ThreadRow } from '../../../state/chat/threadRows';
-import { useNow, useWords } from '../../../state/hooks';
+import type { ThreadRow } from '../../../state/chat/threadRows';
+import { useThreadView } from '../../../state/chat/useThreadView';
+import { useWords } from '../../../state/hooks';
 import { EmptyState } from '../../EmptyState';
 import { NotLoaded } from '../NotLoaded';
 import { PhotoViewer } from '../photos/PhotoViewer';
@@ -15,30 +13,13 @@ import { MessageScroller, type ScrollerHandle } from './MessageScroller';
 import { NewestPill } from './NewestPill';
 import { ThreadTop } from './ThreadTop';
 
-const NONE: Message[] = [];
-
 export function MessageList({ threadId }: { threadId: string }): ReactNode {
   const { t } = useWords();
-  const now = useNow();
-  const reader = useUserChat();
-  const { engine, role } = reader;
-  const marks = useChatState(({ threads }) => threads[threadId]);
-  const conversation = useChatState(({ conversations }) => conversations[threadId]);
-  const outbox = useChatState(
-    useShallow((state) => state.outbox.filter((unsent) => unsent.threadId === threadId)),
-  );
-  const messages = conversation?.messages ?? NONE;
-
-  const [unreadAfter] = useState(() => (marks && unreadFor(role, marks) > 0 ? readSeqOf(role, marks) : null));
-  const rows = useMemo(
-    () => threadRows({ messages, outbox, marks, reader, unreadAfter, now }),
-    [messages, outbox, marks, reader, unreadAfter, now],
-  );
-
+  const { engine, role } = useUserChat();
+  const isEmpty = useChatState(({ threads }) => threads[threadId]?.lastSeq === 0);
+  const { rows, conversation, hasOlder, showOlder, onNearTop, arrived, onAtNewest } = useThreadView(threadId);
   const scroller = useRef<ScrollerHandle>(null);
   const [openPhoto, setOpenPhoto] = useState<ThreadRow | null>(null);
-  // The newest message when the reader scrolled away from it.
-  const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
 
   useEffect(
     () =>
@@ -51,7 +32,7 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
   if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.grow}>
-        {marks?.lastSeq === 0 ? (
+        {isEmpty ? (
           <EmptyState
             glyph={ChatCircleTextIcon}
             title={t('chat.emptyTitle')}
@@ -64,8 +45,6 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
     );
   }
 
-  const loadOlder = (): void => void engine.loadOlder(threadId);
-  const mayLoadOlder = conversation?.hasOlder && !conversation.loading && !conversation.failure;
   return (
     <View style={styles.fill}>
       <MessageScroller
@@ -73,21 +52,13 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
         label={t('chat.messages')}
         rows={rows}
         renderRow={(row) => <MessageRow {...row} onOpenPhoto={setOpenPhoto} />}
-        top={<ThreadTop conversation={conversation} onLoadOlder={loadOlder} />}
-        onNearTop={() => mayLoadOlder && loadOlder()}
-        onAtNewest={(atNewest) =>
-          setLeftAtSeq((seq) => (atNewest ? null : (seq ?? messages.at(-1)?.seq ?? 0)))
+        top={
+          conversation && hasOlder ? <ThreadTop conversation={conversation} onLoadOlder={showOlder} /> : null
         }
+        onNearTop={onNearTop}
+        onAtNewest={onAtNewest}
       />
-      {leftAtSeq !== null && (
-        <NewestPill
-          count={
-            messages.filter(({ seq, senderUserId }) => seq > leftAtSeq && senderUserId !== reader.userId)
-              .length
-          }
-          onPress={() => scroller.current?.showNewest()}
-        />
-      )}
+      {arrived !== null && <NewestPill count={arrived} onPress={() => scroller.current?.showNewest()} />}
       {openPhoto && <PhotoViewer row={openPhoto} onClose={() => setOpenPhoto(null)} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { ThreadRow } from '../../../state/chat/threadRows';
 import { useWords } from '../../../state/hooks';
 import { corner, size, space, themedStyles, useScheme } from '../../../theme';
@@ -55,7 +55,9 @@ export const MessageRow = memo(function MessageRow({ onOpenPhoto, ...row }: Mess
                 onLongPress={() => setOffersCopy(true)}
                 style={styles.words}
               >
-                <Text color={ours ? 'onAccent' : 'heading'}>{text}</Text>
+                <Text selectable={Platform.OS === 'web'} color={ours ? 'onAccent' : 'heading'}>
+                  {text}
+                </Text>
               </Touchable>
               <PlaceChips text={text} ours={ours} />
             </>

@@ -17,7 +17,7 @@ export interface MessageScrollerProps {
   rows: ThreadRow[];
   renderRow(row: ThreadRow): ReactElement;
   /** Drawn above the oldest row. */
-  top: ReactElement;
+  top: ReactElement | null;
   onNearTop(): void;
   onAtNewest(atNewest: boolean): void;
 }

@@ -7,14 +7,13 @@ import { Button } from '../../Button';
 import { Text } from '../../Text';
 
 interface ThreadTopProps {
-  conversation: Conversation | undefined;
+  conversation: Conversation;
   onLoadOlder: () => void;
 }
 
 /** Above the oldest row. Scrolling loads older pages by itself, so the button is for when that failed. */
 export function ThreadTop({ conversation, onLoadOlder }: ThreadTopProps): ReactNode {
   const { t } = useWords();
-  if (!conversation?.hasOlder) return null;
   const { loading, failure } = conversation;
   return (
     <View style={styles.top}>

@@ -5,8 +5,10 @@ import { Image, ScrollView, View } from 'react-native';
 import { useWords } from '../../../state/hooks';
 import { corner, size, space, themedStyles } from '../../../theme';
 import { chatSize, photoGround } from '../../../theme/chat';
-import { Dialog } from '../../Dialog';
+import { Button } from '../../Button';
+import { Card } from '../../Card';
 import { IconButton } from '../../IconButton';
+import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { MessageBox } from '../composer/MessageBox';
 import { TroubleBanner } from '../composer/TroubleBanner';
@@ -52,8 +54,9 @@ export function PhotoPreview({
   }
 
   return (
-    // A photo from the camera is in no gallery, so closing asks first.
-    <Sheet title={t('chat.photoTo', { name: recipient })} onClose={() => setLeaving(!sending)}>
+    // A photo from the camera is in no gallery, so closing asks first. Not in a Dialog: iOS mishandles
+    // two modals that close together.
+    <Sheet title={t('chat.photoTo', { name: recipient })} onClose={() => setLeaving(!sending && !leaving)}>
       <View style={styles.stage}>
         <Image
           aria-label={t('chat.photo')}
@@ -93,21 +96,23 @@ export function PhotoPreview({
         </ScrollView>
       )}
       <TroubleBanner trouble={trouble} onDismiss={() => onOutcome(null)} />
-      <MessageBox
-        optional
-        label={t('chat.caption')}
-        sendLabel={photos.length > 1 ? t('chat.sendPhotos', { n: photos.length }) : t('chat.sendPhoto')}
-        value={caption}
-        busy={sending || preparing}
-        onChange={setCaption}
-        onSend={sendAll}
-      />
-      {leaving && (
-        <Dialog
-          title={t('chat.leavePhotoTitle')}
-          confirm={{ kind: 'danger', label: t('chat.discard'), onPress: () => photos.forEach(remove) }}
-          cancelLabel={t('chat.keepEditing')}
-          onCancel={() => setLeaving(false)}
+      {leaving ? (
+        <Card role="alert" style={styles.question}>
+          <Text weight="strong" color="heading">
+            {t('chat.leavePhotoTitle')}
+          </Text>
+          <Button kind="danger" label={t('chat.discard')} onPress={() => photos.forEach(remove)} />
+          <Button label={t('chat.keepEditing')} onPress={() => setLeaving(false)} />
+        </Card>
+      ) : (
+        <MessageBox
+          optional
+          label={t('chat.caption')}
+          sendLabel={photos.length > 1 ? t('chat.sendPhotos', { n: photos.length }) : t('chat.sendPhoto')}
+          value={caption}
+          busy={sending || preparing}
+          onChange={setCaption}
+          onSend={sendAll}
         />
       )}
     </Sheet>
@@ -124,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: photoGround,
   },
   fill: { flex: 1 },
+  question: { margin: space.md },
   remove: { position: 'absolute', top: space.sm, right: space.sm },
   strip: { flexGrow: 0 },
   tiles: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.xs },
