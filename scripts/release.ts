@@ -23,7 +23,8 @@ export async function bundleServer(outputDir: string): Promise<void> {
     format: 'esm',
     target: 'node20',
     external: ['sharp', '@node-rs/argon2'],
-    // The bundled CommonJS libraries still require Node's own modules.
+    // The bundled CommonJS libraries still require Node's own modules, and ask for their own file's name.
+    define: { __filename: 'import.meta.filename', __dirname: 'import.meta.dirname' },
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
   });
 }

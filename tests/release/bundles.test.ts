@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { CREWS, OPERATOR } from '../../dev/testLogins';
 import { PROJECT_DIR, runExpo } from '../../scripts/expo';
 import { buildRelease } from '../../scripts/release';
+import { httpAs, plainPhoto } from '../support/chat';
 import { startHotspotDefaults } from '../support/hotspots';
 import { createStorage } from '../support/server';
 
@@ -65,7 +66,7 @@ test.each([
   expect(devOnly.filter((word) => text.includes(word))).toEqual([]);
 });
 
-test('the built server runs outside the checkout, serves the web app, and stops cleanly', async () => {
+test('the built server runs outside the checkout, serves the web app and photos, and stops cleanly', async () => {
   const storage = await createStorage();
   onTestFinished(() => storage.remove());
   const options = { cwd: dist, env: { ...process.env, ...firms.env, ...storage.env, PORT: '0' } };
@@ -95,7 +96,11 @@ test('the built server runs outside the checkout, serves the web app, and stops 
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(login),
   });
-  expect((await signIn.json()).profile.role).toBe('control');
+  const { token, profile } = await signIn.json();
+  expect(profile.role).toBe('control');
+  const operator = httpAs(url, { token });
+  const { photoPath } = await operator.upload(await plainPhoto().toBuffer());
+  expect((await operator.request(photoPath)).headers.get('content-type')).toBe('image/jpeg');
 
   server.kill('SIGTERM');
   expect(await once(server, 'exit')).toEqual([0, null]);
