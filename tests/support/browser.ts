@@ -29,6 +29,8 @@ export async function openDevice(browser: Browser, baseURL: string, options: Bro
     ...options,
   });
   context.setDefaultTimeout(60_000);
+  // tsx wraps functions in this helper of its own, also those that are sent to the page.
+  await context.addInitScript('globalThis.__name = (named) => named');
   const crashes: Error[] = [];
   context.on('weberror', (failure) => crashes.push(failure.error()));
   return { context, page: await context.newPage(), crashes };
