@@ -1,11 +1,10 @@
 // maplibre-gl takes GeoJSON as an object or an address. Given a blob's address, its worker does the parsing,
 // and an unchanged source costs one comparison of addresses when the style changes.
 import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { StyleSpecification as WebStyle } from 'maplibre-gl';
 
 export interface TextAddresses {
   /** The style, with an address in place of each GeoJSON text. */
-  swapIn(style: StyleSpecification): WebStyle;
+  swapIn(style: StyleSpecification): StyleSpecification;
   release(): void;
 }
 
@@ -29,7 +28,7 @@ export function createTextAddresses(): TextAddresses {
   return {
     swapIn(style) {
       const sources = Object.entries(style.sources).map(([id, source]) => [id, withAddress(id, source)]);
-      return { ...style, sources: Object.fromEntries(sources) } as WebStyle;
+      return { ...style, sources: Object.fromEntries(sources) };
     },
     release: () => blobs.forEach(({ address }) => URL.revokeObjectURL(address)),
   };

@@ -1,8 +1,17 @@
 // Drives maplibre-gl for the browser's map.
 import type { LatLon } from '@faodoi/core/coordinates/geometry';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { getVersion, LngLat, MapLibreMap, Marker, setWorkerUrl, type Point } from 'maplibre-gl';
+import {
+  getVersion,
+  LngLat,
+  MapLibreMap,
+  Marker,
+  setWorkerUrl,
+  type MapOptions,
+  type Point,
+} from 'maplibre-gl';
 import { keepInside, MAX_ZOOM, type MapFrame, type MapView } from './camera';
+import { changeStyle } from './changeStyle';
 import { DOTS_SOURCE } from './style/dots';
 import { TEAM_NAMES_LAYER } from './style/team';
 import { lngLat, MOVE_MS, type MapSurfaceProps } from './surface';
@@ -45,9 +54,10 @@ export function openWebMap(
   let { frame } = props();
   const failedSources = new Set<string>();
   const addresses = createTextAddresses();
+  let shown = addresses.swapIn(style);
   const map = new MapLibreMap({
     container,
-    style: addresses.swapIn(style),
+    style: shown as MapOptions['style'],
     validateStyle: false,
     center: lngLat(initialView),
     zoom: initialView.zoom,
@@ -73,7 +83,11 @@ export function openWebMap(
   const webMap: WebMap = {
     map,
     ringHolder,
-    setStyle: (next) => void map.setStyle(addresses.swapIn(next), { validate: false }),
+    setStyle(next) {
+      const before = shown;
+      shown = addresses.swapIn(next);
+      changeStyle(map, before, shown);
+    },
     setLabel: (label) => map.getCanvas().setAttribute('aria-label', label),
     setFrame: (next) => void (frame = next),
     placeRing: (position) => void (position ? ring.setLngLat(lngLat(position)).addTo(map) : ring.remove()),
