@@ -7,6 +7,7 @@ import { passesOf } from './passes';
 import { rowsInBox } from './select';
 
 export const SEEN_WITHIN_M = 1000;
+const DOT_SHARE_OF_REACH = 1 / 8;
 
 export interface Sightings {
   detections: number;
@@ -61,6 +62,14 @@ function rowsWithin(columns: HotspotColumns, rows: Rows, point: LatLon, radiusM:
 /** Nearest first. */
 export function rowsNear(columns: HotspotColumns, rows: Rows, point: LatLon, radiusM: number): Rows {
   return runNow(nearestFirst(columns, rowsWithin(columns, rows, point, radiusM), point));
+}
+
+/** Nearest first, but a more severe dot is drawn over its neighbours, so it is the one that was meant. */
+export function rowsUnderFinger(columns: HotspotColumns, rows: Rows, point: LatLon, reachM: number): Rows {
+  const depthOf = (row: number): number => SEVERITIES.length - columns.confidence[row]!;
+  const rank = (row: number): number =>
+    distanceM(point, pointAt(columns, row)) + depthOf(row) * reachM * DOT_SHARE_OF_REACH;
+  return runNow(sortRows(rowsWithin(columns, rows, point, reachM), rank));
 }
 
 /** All that was seen around a detection in the loaded period, itself included. */

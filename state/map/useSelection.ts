@@ -3,7 +3,7 @@ import { distanceM, padBbox, type LatLon } from '@faodoi/core/coordinates/geomet
 import { hotspotAt, type Rows } from '@faodoi/core/hotspots/columns';
 import { rowOfId } from '@faodoi/core/hotspots/link';
 import type { Hotspot } from '@faodoi/core/hotspots/model';
-import { rowsNear, seenNearby, type Sightings } from '@faodoi/core/hotspots/nearby';
+import { rowsUnderFinger, seenNearby, type Sightings } from '@faodoi/core/hotspots/nearby';
 import { applyLens, rowsInBox, type Lens } from '@faodoi/core/hotspots/select';
 import { runNow } from '@faodoi/core/work/slices';
 import { useMemo } from 'react';
@@ -25,10 +25,10 @@ export interface Selection extends Focus {
   found: Found | null;
 }
 
-/** Nearest first. The box goes before the lens, so that a tap never reads every row. */
+/** The box goes before the lens, so that a tap never reads every row. */
 function rowsDrawnAt({ columns, rows }: Scene, lens: Lens, spot: Focus['spot']): Rows {
   const around = rowsInBox(columns, rows, padBbox([spot.lon, spot.lat, spot.lon, spot.lat], spot.radiusM));
-  return rowsNear(columns, runNow(applyLens(columns, around, lens)), spot, spot.radiusM);
+  return rowsUnderFinger(columns, runNow(applyLens(columns, around, lens)), spot, spot.radiusM);
 }
 
 /** The dot, or else the marked place, that a fingertip has landed nearest to. */

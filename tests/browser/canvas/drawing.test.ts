@@ -20,7 +20,7 @@ const { server, newDevice } = await startMapApp({
 const brightness = (color: string) =>
   Buffer.from(color.slice(1), 'hex').reduce((sum, channel) => sum + channel);
 
-test('High covers a larger Low, night is outlined dark, and a tap rings the dot and shows its footprint', async () => {
+test('High covers a larger Low, night is outlined dark, and a tap opens the top dot and shows its footprint', async () => {
   const { page, map } = await newDevice();
   await page.goto('/');
   await expect.poll(map.dots).toHaveLength(4);
@@ -39,6 +39,7 @@ test('High covers a larger Low, night is outlined dark, and a tap rings the dot 
   await expect
     .poll(() => map.marks('selected'))
     .toEqual([{ lat: expect.closeTo(FIRE.lat, 4), lon: expect.closeTo(FIRE.lon, 4) }]);
+  await page.getByText('High severity').waitFor();
   expect(brightness(await map.pixel(outside)) - brightness(await map.pixel(insideFootprint))).toBeGreaterThan(
     30,
   );
