@@ -1,6 +1,6 @@
 // Finds whose a token is. Lookups that arrive together share a query, so thousands of sockets can reconnect at once.
 import type { FastifyInstance } from 'fastify';
-import { createLane } from '../chat/lane';
+import { createLane } from '../db/lane';
 import { renewSessions, type SignedInUser } from './sessions';
 
 /** Rejects when it cannot tell, because "nobody" makes the app forget its token. */

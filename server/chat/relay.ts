@@ -2,7 +2,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Delivery } from './delivery';
 import { sendToCatchUp, type Hub } from './hub';
-import { createLane } from './lane';
+import { createLane } from '../db/lane';
 import { threadsSince } from './threads';
 
 interface RelayParts {

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../http/Refusal';
 import type { Delivery } from './delivery';
 import { refuse } from './frames';
-import { createLane } from './lane';
+import { createLane } from '../db/lane';
 import type { Peer } from './peer';
 import { toMessage } from './rows';
 import { appendMessages, markRead } from './statements';

@@ -3,7 +3,7 @@ import type { TeamMember } from '@faodoi/core/contract/team';
 import type { FastifyInstance } from 'fastify';
 import { lastLocations } from '../accounts/locations';
 import { sendToCatchUp, type Hub } from '../chat/hub';
-import { createLane } from '../chat/lane';
+import { createLane } from '../db/lane';
 import { listThreads } from '../chat/threads';
 import type { Database } from '../db/connection';
 
