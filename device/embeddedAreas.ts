@@ -1,4 +1,4 @@
-// The area bundle that a release build carries among its native assets (see scripts/native/withRelease.js).
+// The area bundle that a release build carries among its native assets (see scripts/native/withRelease.ts).
 import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 

@@ -34,6 +34,10 @@
       #root {
         display: flex;
       }
+      /* A field that is scrolled to shows its label and its error too. */
+      input {
+        scroll-margin: 3rem;
+      }
       /* Shown while the app's code is still on its way. */
       #root:empty::after {
         content: 'เฝ้าดอย · Faodoi …';

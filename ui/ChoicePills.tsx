@@ -7,6 +7,9 @@ import { AccentFill } from './AccentFill';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsWide } from './useIsWide';
+
+const MOST_ACROSS_A_PHONE = 3;
 
 export interface Choice<Value> {
   value: Value;
@@ -29,6 +32,9 @@ export function ChoicePills<Value extends string | number>({
   onChange,
 }: ChoicePillsProps<Value>): ReactNode {
   const styles = useStyles();
+  const inTwoRows = !useIsWide() && choices.length > MOST_ACROSS_A_PHONE;
+  // With the gaps, one pill more than half of them does not fit.
+  const evenShare = inTwoRows && ({ flexBasis: `${100 / (Math.ceil(choices.length / 2) + 1)}%` } as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => {
@@ -44,11 +50,11 @@ export function ChoicePills<Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={choose}
-            style={[styles.pill, chosen && styles.chosen]}
+            style={[styles.pill, evenShare, chosen && styles.chosen]}
           >
             {chosen && <AccentFill />}
             {choice.glyph && <Icon glyph={choice.glyph} size="sm" color={ink} filled={chosen} />}
-            <Text variant="label" color={ink}>
+            <Text variant="label" color={ink} centered style={styles.label}>
               {choice.label}
             </Text>
           </Touchable>
@@ -73,5 +79,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     gap: space.xs,
   },
+  label: { flexShrink: 1 },
   chosen: { backgroundColor: palette.gradientTo },
 }));

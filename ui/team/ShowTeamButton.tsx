@@ -2,7 +2,7 @@ import { padBbox, type Bbox, type LatLon } from '@faodoi/core/coordinates/geomet
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUserChat } from '../../state/chat/hooks';
+import { useChatState, useUserChat } from '../../state/chat/hooks';
 import { useWords } from '../../state/hooks';
 import { useServices } from '../../state/services';
 import { space } from '../../theme';
@@ -28,6 +28,7 @@ export function ShowTeamButton(): ReactNode {
   const { t } = useWords();
   const { chat, map, toasts } = useServices();
   const { engine } = useUserChat();
+  const listed = useChatState((state) => state.listed);
   const revealMap = useRevealMap();
 
   function show(): void {
@@ -39,7 +40,13 @@ export function ShowTeamButton(): ReactNode {
   }
 
   return (
-    <ActionPill glyph={MapTrifoldIcon} label={t('chat.showOnMap')} onPress={show} style={styles.button} />
+    <ActionPill
+      glyph={MapTrifoldIcon}
+      label={t('chat.showOnMap')}
+      disabled={!listed}
+      onPress={show}
+      style={styles.button}
+    />
   );
 }
 

@@ -83,7 +83,7 @@ const en = {
 };
 
 const th: typeof en = {
-  open: 'แชท',
+  open: 'แชต',
   unread: 'ยังไม่ได้อ่าน {{n}} ข้อความ',
   unsent: 'ยังไม่ได้ส่ง {{n}} ข้อความ',
   control: 'ศูนย์สั่งการ',

@@ -67,7 +67,7 @@ test('older pages and new messages do not move what is being read', async (t) =>
   expect(await topOf('Pull back to the road')).toBeLessThan(VIEWPORTS.phone.height);
 
   phone.link.cut();
-  await phone.log.getByText('Line 11.').scrollIntoViewIfNeeded();
+  await phone.log.getByText('Line 12.').scrollIntoViewIfNeeded();
   await phone.log.getByText('Internet required').waitFor();
   phone.link.restore();
   await phone.button('Load earlier messages').click();

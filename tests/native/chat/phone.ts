@@ -95,6 +95,8 @@ export function setUpPhone() {
   let close: () => Promise<void>;
   beforeEach(async () => {
     ({ url: phone.url, close } = await startBackend());
+    // The background task finds the server with no screen open.
+    process.env.EXPO_PUBLIC_API_URL = phone.url;
     jest.clearAllMocks();
     keychain.clear();
     Object.assign(signal, GOOD_SIGNAL);

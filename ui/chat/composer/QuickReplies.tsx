@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
   tray: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', borderTopWidth: size.hairline },
   pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs },
   wrapped: { flexWrap: 'wrap', paddingTop: space.md },
-  cell: { flexGrow: 1, flexBasis: '40%' },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   tile: {
     justifyContent: 'flex-start',
     paddingLeft: space.md,

@@ -3,6 +3,7 @@ import type { Wording } from '@faodoi/core/hotspots/shareCautions';
 import { countOf } from '@faodoi/core/hotspots/tally';
 import { formatCount } from '@faodoi/core/i18n/digits';
 import { formatTime } from '@faodoi/core/time/format';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { useServices } from '../../../state/services';
 import { corner, size, space, themedStyles } from '../../../theme';
 import { Button } from '../../Button';
 import { Icon } from '../../Icon';
+import { IconButton } from '../../IconButton';
 import { ChromeText } from '../ChromeText';
 import { Touchable } from '../../Touchable';
 import { countText, coverageText, DASH, gapsText, joinParts, loadedText, roundText } from '../wording';
@@ -59,6 +61,7 @@ export function Headline({ reading, fold, brief }: HeadlineProps): ReactNode {
   const words = useWords();
   const { map } = useServices();
   const mayRetry = useAreas().isError || reading.trouble !== null || Boolean(reading.scene?.failed.length);
+  const retry = { label: words.t('common.retry'), onPress: map.reload };
   const caution = cautionOf(reading, words);
   const lines = (
     <View style={styles.lines}>
@@ -85,9 +88,8 @@ export function Headline({ reading, fold, brief }: HeadlineProps): ReactNode {
       ) : (
         <View style={styles.main}>{lines}</View>
       )}
-      {mayRetry && (
-        <Button kind="link" label={words.t('common.retry')} onPress={map.reload} style={styles.retry} />
-      )}
+      {mayRetry && brief && <IconButton {...retry} glyph={ArrowClockwiseIcon} />}
+      {mayRetry && !brief && <Button {...retry} kind="link" style={styles.retry} />}
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function PanelBody({ reading, tab, onTab }: PanelBodyProps): ReactNode {
             role="tab"
             aria-selected={each === tab}
             onPress={() => choose(each)}
-            style={[styles.tab, each === tab && styles.chosen]}
+            style={[styles.tab, each === 'nearest' && styles.oneWord, each === tab && styles.chosen]}
           >
             <ChromeText variant="label" color={each === tab ? 'accent' : 'muted'} centered>
               {t(`panel.tabs.${each}`)}
@@ -70,5 +70,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: size.stroke,
     borderColor: palette.card,
   },
+  oneWord: { flexShrink: 0 },
   chosen: { borderColor: palette.accent },
 }));
