@@ -1,5 +1,6 @@
 // Chat, photos and the team list on PostgreSQL.
 import fp from 'fastify-plugin';
+import { connect } from '../db/connection';
 import { createPhotoStore } from '../photos/store';
 import { sweepPhotos } from '../photos/sweep';
 import { listTeam, startTeamFeed } from '../team/members';
@@ -14,7 +15,10 @@ export const chat = fp(async (app) => {
   const { db } = app;
   const hub = createHub();
   const delivery = createDelivery(db, hub);
-  const writer = createWriter(app, delivery);
+  // Messages have a connection of their own, which keeps its plans and never waits behind a poll or a login.
+  const own = await connect(app.settings.DATABASE_URL, 1);
+  app.addHook('onClose', () => own.db.destroy());
+  const writer = createWriter(app, own.pool, delivery);
   await startRelay(app, { hub, delivery, ownWrite: writer.turn });
   startTeamFeed(app, hub);
 

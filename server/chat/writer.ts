@@ -1,10 +1,11 @@
 // Stores messages and read marks in batches. The ack and local delivery follow the commit at once.
 import { CLOSE_CODES } from '@faodoi/core/contract/chatEvents';
 import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
+import { createLane } from '../db/lane';
 import { Refusal } from '../http/Refusal';
 import type { Delivery } from './delivery';
 import { refuse } from './frames';
-import { createLane } from '../db/lane';
 import type { Peer } from './peer';
 import { toMessage } from './rows';
 import { appendMessages, markRead } from './statements';
@@ -12,6 +13,7 @@ import type { ChatWriter, ReadRequest, SendRequest } from './store';
 
 export function createWriter(
   app: FastifyInstance,
+  messagePool: Pool,
   delivery: Delivery,
 ): ChatWriter & { turn(): Promise<void> } {
   const cutOff = new WeakSet<Peer>();
@@ -29,7 +31,7 @@ export function createWriter(
     async run(requests) {
       const batch = requests.filter(({ peer }) => !cutOff.has(peer));
       if (batch.length === 0) return;
-      const rows = await appendMessages(app.pool, batch, app.now());
+      const rows = await appendMessages(messagePool, batch, app.now());
       delivery.deliver(rows.filter((row) => row.thread_key !== null));
       rows.forEach((row, index) => {
         const { peer, clientId } = batch[index]!;

@@ -23,7 +23,7 @@ export function connectionOptions(connectionString: string): pg.ClientConfig {
 
 /** Opens a pool and proves that it works. `db.destroy()` closes it. */
 export async function connect(url: string, poolSize?: number): Promise<{ db: Database; pool: pg.Pool }> {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: poolSize });
+  const pool = new pg.Pool({ ...connectionOptions(url), min: 1, max: poolSize });
   // A dropped connection fails its own query and is replaced. Unheard, its event would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });
