@@ -1,7 +1,9 @@
 // Runs Expo's command line the same way for dev, the build and the tests.
+import assert from 'node:assert';
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -41,9 +43,22 @@ export async function runExpo(args: string[], options: SpawnOptions = {}): Promi
   if (code !== 0) throw new Error(`expo ${args[0]} failed:\n${output}${errors}`);
 }
 
+/** Left to itself, the page asks for the map's code late, and the first dots then queue behind the boundaries. */
+async function fetchMapCodeEarly(webDir: string): Promise<void> {
+  const scripts = '/_expo/static/js/web';
+  const chunk = (await readdir(join(webDir, scripts))).find((name) => name.startsWith('webMap-'));
+  assert(chunk, 'The export has no chunk for the map');
+  const hints = `
+    <link rel="preload" as="script" fetchpriority="low" href="${scripts}/${chunk}">
+    <link rel="prefetch" href="/maplibre-gl-worker.mjs?v=${require('maplibre-gl/package.json').version}">`;
+  const page = join(webDir, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</body>', `${hints}</body>`));
+}
+
 /** The web app always talks to the server that serves it. */
-export function exportWebApp(outputDir: string): Promise<void> {
-  return runExpo(['export', '--platform', 'web', '--output-dir', outputDir], {
+export async function exportWebApp(outputDir: string): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', outputDir], {
     env: { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: '' },
   });
+  await fetchMapCodeEarly(outputDir);
 }
