@@ -13,7 +13,7 @@ module.exports = {
     '<rootDir>/tests/native/support/network.ts',
   ],
   transformIgnorePatterns: [
-    untransformed.replace('(?!(', '(?!(@maplibre|@shopify|@gorhom|phosphor-react-native|'),
+    untransformed.replace('(?!(', '(?!(@maplibre|@gorhom|phosphor-react-native|'),
     ...otherPatterns,
   ],
   testTimeout: 120_000,

@@ -1,11 +1,12 @@
 // Our own dialog, because Alert.alert does nothing on the web.
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../state/hooks';
 import { size, space, themedStyles } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -23,13 +24,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onCancel, children }
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay transparent label={title} onClose={onCancel}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.middle}
@@ -45,7 +40,7 @@ export function Dialog({ title, body, confirm, cancelLabel, onCancel, children }
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -90,7 +90,6 @@ export const uploadedPhotoSchema = z.object({
   photoWidth: z.int(),
   photoHeight: z.int(),
 });
-export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
 
 export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -13,7 +13,7 @@ export const CLOSE_CODES = {
   tooManySockets: 4429,
 } as const;
 
-export const clientIdSchema = z.string().regex(/^[ -~]{1,128}$/, 'must be 1 to 128 ASCII characters');
+const clientIdSchema = z.string().regex(/^[ -~]{1,128}$/, 'must be 1 to 128 ASCII characters');
 
 const photoReferenceSchema = z
   .string()

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ACCOUNT_ERRORS } from './accounts';
 import { CHAT_ERRORS } from './chat';
 
-export const COMMON_ERRORS = {
+const COMMON_ERRORS = {
   invalid_request: 400,
   unauthenticated: 401,
   forbidden: 403,
@@ -20,7 +20,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 
 export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
 export const errorBodySchema = z.object({ code: errorCodeSchema, message: z.string() });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** The general code for a status that came with no code of ours, as from a proxy or a plugin. */
 export function codeForStatus(status: number): ErrorCode {

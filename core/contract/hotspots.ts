@@ -64,8 +64,6 @@ export const hotspotsQuerySchema = z.object({
   ),
 });
 
-export type HotspotsQuery = z.output<typeof hotspotsQuerySchema>;
-
 export function hotspotsPath(satellite: Satellite, bbox: Bbox, days: number): string {
   return `/hotspots?source=${FIRMS_SOURCES[satellite]}&bbox=${bbox.join(',')}&days=${days}`;
 }

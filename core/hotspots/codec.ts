@@ -3,6 +3,7 @@
 //   "FH", the version, and a four-byte checksum of the rest, so that a cut or damaged body is refused;
 //   then, in the codes of bits.ts: the freshness, the number of rows, and each pass in turn.
 //   A pass is its satellite, minute and number of rows, then each other column in the form that suits it.
+import adler32 from 'adler-32';
 import type { Freshness } from '../contract/hotspots';
 import { inChunks, runNow, type Work } from '../work/slices';
 import { cheapestOrder, createBitReader, createBitWriter, type BitReader, type BitWriter } from './bits';
@@ -40,15 +41,12 @@ const scratch = new Int32Array(2 * MAX_PASS_ROWS);
 
 type Column = HotspotColumns[Field];
 
-/** Adler-32, as in zlib. Its sums cannot overflow within a chunk. */
 function* checksum(bytes: Uint8Array): Work<number> {
-  let [low, high] = [1, 0];
+  let sum = 1;
   yield* inChunks(bytes.length, (from, to) => {
-    let [sum, sumOfSums] = [low, high];
-    for (let at = from; at < to; at++) sumOfSums += sum += bytes[at]!;
-    [low, high] = [sum % 65_521, sumOfSums % 65_521];
+    sum = adler32.buf(bytes.subarray(from, to), sum);
   });
-  return high * 0x10000 + low;
+  return sum >>> 0;
 }
 
 function meanOf(column: Column, rows: Rows): number {

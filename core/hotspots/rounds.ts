@@ -9,6 +9,9 @@ export const ROUNDS_PER_DAY = 2;
 export type RoundKind = 'morning' | 'afternoon';
 export type RoundPhase = 'upcoming' | 'arriving' | 'settled';
 
+/** Under the night filter an afternoon is left out, not free of fire. */
+export const KIND_LEFT_OUT_BY = { D: 'morning', N: 'afternoon', BOTH: null } as const;
+
 const LENGTH = 12 * HOUR;
 const FIRST_START = 6 * HOUR - BANGKOK_OFFSET;
 /** 04:00 and 16:00: the passes end by about 03:10 and 14:45, and FIRMS takes one to three hours. */

@@ -5,7 +5,7 @@ import { formatTime } from '../time/format';
 import type { RoundCoverage, SatelliteNote, Verdict } from './freshness';
 import type { SharedView } from './link';
 import { SATELLITE_NAMES, SATELLITES, type Satellite } from './model';
-import { roundKind, roundMiddle, type Round } from './rounds';
+import { KIND_LEFT_OUT_BY, roundKind, roundMiddle, type Round } from './rounds';
 
 export interface Wording {
   t: Translate;
@@ -20,8 +20,9 @@ export function roundLabel(round: Round, { t, language }: Wording): string {
 }
 
 function roundsIn({ rounds }: Verdict, { filter, lens }: View): RoundCoverage[] {
-  const otherKind = { D: 'morning', N: 'afternoon', BOTH: null }[filter.dayNight];
-  return rounds.filter(({ round }) => round === (lens.round ?? round) && roundKind(round) !== otherKind);
+  return rounds.filter(
+    ({ round }) => round === (lens.round ?? round) && roundKind(round) !== KIND_LEFT_OUT_BY[filter.dayNight],
+  );
 }
 
 /** Whether a satellite's having no row means that it looked and saw nothing. */

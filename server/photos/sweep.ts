@@ -4,7 +4,7 @@ import { DAY } from '@faodoi/core/time/units';
 import type { FastifyInstance } from 'fastify';
 import { removePhotoFiles } from './files';
 
-export const UNSENT_PHOTO_LIFE_MS = DAY;
+const UNSENT_PHOTO_LIFE_MS = DAY;
 
 export async function removeDiscardedPhotos({
   db,

@@ -6,7 +6,7 @@ import {
   type RoundCoverage,
   type Verdict,
 } from '@faodoi/core/hotspots/freshness';
-import { roundKind } from '@faodoi/core/hotspots/rounds';
+import { KIND_LEFT_OUT_BY, roundKind } from '@faodoi/core/hotspots/rounds';
 import type { Lens } from '@faodoi/core/hotspots/select';
 import { vouchesForZero } from '@faodoi/core/hotspots/shareCautions';
 import { countOf, type Tally } from '@faodoi/core/hotspots/tally';
@@ -61,10 +61,8 @@ export function readScene({ scene, wanted, lens: chosen, online, failure, now }:
   const satellites = satellitesOf(query);
   const verdict = judgeResult(satellites, scene ? heldAnswers(scene, trouble !== null) : [], now);
 
-  // Under the night filter an afternoon is left out, not free of fire.
-  const leftOut = { D: 'morning', N: 'afternoon', BOTH: null }[query.dayNight];
   const rounds = verdict.rounds.filter(
-    ({ round }) => roundKind(round) !== leftOut || countOf(tally, { round }) > 0,
+    ({ round }) => roundKind(round) !== KIND_LEFT_OUT_BY[query.dayNight] || countOf(tally, { round }) > 0,
   );
 
   const zeroIsReal = (lens: Lens): boolean =>

@@ -130,5 +130,3 @@ export function drawnMap(page: Page) {
     },
   };
 }
-
-export type DrawnMap = ReturnType<typeof drawnMap>;

@@ -1,12 +1,13 @@
 // A task over the screen, with a body that fills it: the whole screen on a phone, a card on a desk.
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../state/hooks';
 import { corner, size, space, themedStyles } from '../../theme';
 import { chatSize } from '../../theme/chat';
 import { IconButton } from '../IconButton';
+import { Overlay } from '../Overlay';
 import { Text } from '../Text';
 import { useIsWide } from '../useIsWide';
 
@@ -22,13 +23,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, wide ? styles.card : { paddingTop: top, paddingBottom: bottom }]}>
           <View style={styles.header}>
@@ -40,7 +35,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -5,7 +5,7 @@ import { searchAreas } from '@faodoi/core/areas/search';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useWords } from '../../state/hooks';
 import { space } from '../../theme';
@@ -13,6 +13,7 @@ import { Card, Hairline } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { Overlay } from '../Overlay';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
@@ -52,12 +53,7 @@ export function AreaPicker({ areas, level, within, chosen, onChoose, onClose }: 
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t(`filter.level.${level}`)}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t(`filter.level.${level}`)} onClose={onClose}>
       <SafeAreaProvider>
         <Screen ownScroll title={t(`filter.level.${level}`)} onBack={onClose}>
           <View style={styles.body}>
@@ -110,7 +106,7 @@ export function AreaPicker({ areas, level, within, chosen, onChoose, onClose }: 
           </View>
         </Screen>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -4,7 +4,6 @@ const en = {
   unsent: '{{n}} not yet sent',
   control: 'Central control',
   messages: 'Messages',
-  you: 'You',
 
   online: 'Connected',
   connecting: 'Connecting…',
@@ -88,7 +87,6 @@ const th: typeof en = {
   unsent: 'ยังไม่ได้ส่ง {{n}} ข้อความ',
   control: 'ศูนย์สั่งการ',
   messages: 'รายการข้อความ',
-  you: 'คุณ',
 
   online: 'เชื่อมต่อแล้ว',
   connecting: 'กำลังเชื่อมต่อ…',

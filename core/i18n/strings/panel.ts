@@ -30,7 +30,6 @@ const en = {
 
   level: { province: 'Provinces', district: 'Districts', subdistrict: 'Sub-districts' },
   switchLevel: '{{level}}. Switch to: {{next}}',
-  areaPath: 'Area path',
   shareSummary: 'Share summary',
   changeNote: '+ and − compare with the same round a day before',
   change: {
@@ -98,7 +97,6 @@ const th: typeof en = {
 
   level: { province: 'รายจังหวัด', district: 'รายอำเภอ', subdistrict: 'รายตำบล' },
   switchLevel: '{{level}} เปลี่ยนเป็น{{next}}',
-  areaPath: 'ลำดับพื้นที่',
   shareSummary: 'แชร์สรุป',
   changeNote: '+ และ − เทียบกับรอบเดียวกันของวันก่อน',
   change: { more: 'มากกว่าวันก่อน {{n}} จุด', fewer: 'น้อยกว่าวันก่อน {{n}} จุด', same: 'เท่ากับวันก่อน' },

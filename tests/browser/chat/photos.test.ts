@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { plainPhoto } from '../../support/chat';
 import { setUpStage } from './stage';

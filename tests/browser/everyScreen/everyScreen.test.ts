@@ -34,7 +34,8 @@ let userIds: Record<string, string>;
 beforeAll(async () => {
   const { detections } = await demoDetections(NOW);
   const areas = realData(REAL_BOUNDARIES) ? 'real' : 'stand-in';
-  server = await startHotspotServer({ detections, areas, now: () => NOW, webDir: WEB_DIR });
+  const env = { NOTICE_TH: 'ข้อมูลสาธิต', NOTICE_EN: 'Demo data' };
+  server = await startHotspotServer({ detections, areas, env, now: () => NOW, webDir: WEB_DIR });
   const logins = await seedLogins(server.app.db, NOW);
   await seedConversations(server.app, logins);
   userIds = { member: logins.crews[0].userId, control: logins.operator.userId };

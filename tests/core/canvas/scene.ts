@@ -5,7 +5,7 @@ import { mapStyle, type MapScene } from '../../../ui/map/canvas/style/mapStyle';
 const EMPTY = '{"type":"FeatureCollection","features":[]}';
 const file = (name: string) => `file:///app/${name}`;
 
-export const HOT = { lat: 18.19, lon: 98.59 };
+const HOT = { lat: 18.19, lon: 98.59 };
 
 export function detailedMap(kind: DetailedMap['kind']): DetailedMap {
   const bounds: DetailedMap['bounds'] = [97.3, 14.9, 101.9, 20.5];

@@ -74,17 +74,6 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
     setUnfolded(!unfolded);
   }
 
-  const pill = (reply: Reply): ReactNode => (
-    <ActionPill
-      key={reply}
-      glyph={GLYPHS[reply]}
-      label={reply === 'position' ? t('chat.sendPosition') : QUICK_REPLIES[reply][language]}
-      busy={reply === 'position' && locating}
-      onPress={() => choose(reply)}
-      style={unfolded && [styles.cell, styles.tile]}
-    />
-  );
-
   if (hidden) return null;
   // One tap takes a crew that needs no more than that off the waiting list.
   if (role === 'control') {
@@ -101,7 +90,16 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
     );
   }
 
-  const pills = (Object.keys(GLYPHS) as Reply[]).map(pill);
+  const pills = (Object.keys(GLYPHS) as Reply[]).map((reply) => (
+    <ActionPill
+      key={reply}
+      glyph={GLYPHS[reply]}
+      label={reply === 'position' ? t('chat.sendPosition') : QUICK_REPLIES[reply][language]}
+      busy={reply === 'position' && locating}
+      onPress={() => choose(reply)}
+      style={unfolded && [styles.cell, styles.tile]}
+    />
+  ));
   const group = {
     role: 'group',
     'aria-label': t('chat.quickReplies'),

@@ -1,4 +1,3 @@
-import { formatPlace } from '@faodoi/core/areas/names';
 import { findCoordinates } from '@faodoi/core/coordinates/find';
 import { formatDegrees, formatHeading } from '@faodoi/core/coordinates/format';
 import type { LatLon } from '@faodoi/core/coordinates/geometry';
@@ -11,6 +10,7 @@ import { useAreas } from '../../../state/map/useAreas';
 import { corner, size, space, themedStyles } from '../../../theme';
 import { wellOnAccent } from '../../../theme/chat';
 import { Icon } from '../../Icon';
+import { placeText } from '../../map/wording';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { useShowPlace } from '../navigation';
@@ -23,12 +23,6 @@ function PlaceChip({ place, ours }: { place: LatLon; ours: boolean }): ReactNode
   const position = useOwnPosition();
   const areas = useAreas().data;
 
-  function where(): string {
-    if (!areas) return formatDegrees(place);
-    const subdistrict = areas.locate(place);
-    return subdistrict ? formatPlace(areas, subdistrict, language) : t('share.outside');
-  }
-
   return (
     <Touchable onPress={() => showPlace(place)} style={[styles.chip, ours && styles.onAccent]}>
       <Icon glyph={MapPinIcon} color={ours ? 'onAccent' : 'accent'} filled />
@@ -37,7 +31,7 @@ function PlaceChip({ place, ours }: { place: LatLon; ours: boolean }): ReactNode
           {t('chat.showOnMap')}
         </Text>
         <Text variant="note" color={ours ? 'onAccent' : 'body'}>
-          {where()}
+          {placeText(areas, place, { t, language })}
           {!ours && role === 'member' && position && `\n${formatHeading(position, place, t)}`}
         </Text>
       </View>

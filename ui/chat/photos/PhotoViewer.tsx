@@ -5,7 +5,7 @@ import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/Magnif
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useRef, type ReactNode } from 'react';
-import { ActivityIndicator, Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
@@ -16,6 +16,7 @@ import { palettes, SchemeContext, space } from '../../../theme';
 import { photoGround } from '../../../theme/chat';
 import { FailureBanner } from '../../FailureBanner';
 import { IconButton } from '../../IconButton';
+import { Overlay } from '../../Overlay';
 import { Text } from '../../Text';
 
 const ZOOM_STEP = 2;
@@ -32,12 +33,7 @@ export function PhotoViewer({ row, onClose }: { row: ThreadRow; onClose: () => v
   const zoomBy = (factor: number): void => zoom.current?.zoom(zoom.current.getState().scale * factor);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('chat.photo')}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t('chat.photo')} onClose={onClose}>
       <SchemeContext value="dark">
         <StatusBar style="light" />
         <GestureHandlerRootView style={styles.ground}>
@@ -79,7 +75,7 @@ export function PhotoViewer({ row, onClose }: { row: ThreadRow; onClose: () => v
           )}
         </GestureHandlerRootView>
       </SchemeContext>
-    </Modal>
+    </Overlay>
   );
 }
 

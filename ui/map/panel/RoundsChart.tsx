@@ -15,7 +15,7 @@ import { IconButton } from '../../IconButton';
 import { Text } from '../../Text';
 import { countText, coverageText, joinParts, roundText } from '../wording';
 import { RoundBars } from './RoundBars';
-import { Scrubber } from './Scrubber';
+import { StepSlider } from './StepSlider';
 
 export function RoundsChart({ reading }: { reading: Reading }): ReactNode {
   const words = useWords();
@@ -65,7 +65,7 @@ export function RoundsChart({ reading }: { reading: Reading }): ReactNode {
           label={t(playing ? 'panel.pause' : 'panel.play')}
           onPress={playing ? () => setPlayed(null) : play}
         />
-        <Scrubber
+        <StepSlider
           label={t('panel.rounds')}
           steps={rounds.length}
           at={at}
@@ -76,7 +76,7 @@ export function RoundsChart({ reading }: { reading: Reading }): ReactNode {
           onScrub={scrub}
         >
           <RoundBars reading={reading} />
-        </Scrubber>
+        </StepSlider>
       </View>
       <Text variant="fine">
         {joinParts([

@@ -121,7 +121,7 @@ export function dots(
     paint: {
       'circle-radius': bySize(grown),
       'circle-color': severityColors[severity],
-      'circle-stroke-color': ['match', ['get', 'dayNight'], 'N', passOutlines.N, passOutlines.D],
+      'circle-stroke-color': outlineColor,
       'circle-stroke-width': bySize(outlineWidth),
     },
   }));

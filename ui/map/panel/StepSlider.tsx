@@ -7,7 +7,7 @@ import { space } from '../../../theme';
 /** The place before the first step, where none is chosen. */
 const NONE = -1;
 
-interface ScrubberProps {
+interface StepSliderProps {
   label: string;
   steps: number;
   at: number;
@@ -16,7 +16,7 @@ interface ScrubberProps {
   children: ReactNode;
 }
 
-export function Scrubber({ label, steps, at, valueText, onScrub, children }: ScrubberProps): ReactNode {
+export function StepSlider({ label, steps, at, valueText, onScrub, children }: StepSliderProps): ReactNode {
   const [width, setWidth] = useState(1);
   const stepAt = (x: number): number => Math.max(0, Math.min(steps - 1, Math.floor((x / width) * steps)));
   const back = Math.max(NONE, at - 1);
