@@ -10,7 +10,7 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { TreeIcon } from 'phosphor-react-native/src/icons/Tree';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { feelChoice } from '../../../device/haptics';
 import { useChatState, useUserChat } from '../../../state/chat/hooks';
@@ -35,8 +35,18 @@ const GLYPHS: Record<Reply, Glyph> = {
   fireOut: DropIcon,
   noFireFound: TreeIcon,
 };
-/** A glove often lands twice. */
 const BOUNCE_MS = 1000;
+
+/** A glove often lands twice. */
+function createBounceCheck(): (reply: Reply) => boolean {
+  const justTapped = new Set<Reply>();
+  return (reply) => {
+    if (justTapped.has(reply)) return true;
+    justTapped.add(reply);
+    setTimeout(() => justTapped.delete(reply), BOUNCE_MS);
+    return false;
+  };
+}
 
 interface QuickRepliesProps {
   threadId: string;
@@ -54,12 +64,10 @@ export function QuickReplies({ threadId, hidden, onOutcome }: QuickRepliesProps)
   const crewWaits = useChatState(({ threads }) => Boolean(threads[threadId]?.waitingSince));
   const [unfolded, setUnfolded] = useState(false);
   const [locating, setLocating] = useState(false);
-  const justTapped = useRef(new Set<Reply>());
+  const [isBounce] = useState(createBounceCheck);
 
   async function choose(reply: Reply): Promise<void> {
-    if (justTapped.current.has(reply)) return;
-    justTapped.current.add(reply);
-    setTimeout(() => justTapped.current.delete(reply), BOUNCE_MS);
+    if (isBounce(reply)) return;
     feelChoice();
     setUnfolded(false);
     if (reply !== 'position')
