@@ -19,6 +19,16 @@ async function drag(page: Page, from: Locator, dx: number, dy: number) {
   await page.mouse.up();
 }
 
+test('with animation on, a row tapped while the panel is still opening flies to its hotspot', async () => {
+  const app = await newDevice(server.url, { reducedMotion: 'no-preference' });
+  await app.page.goto('/');
+  await app.draws(LAST_DAY);
+  await app.togglePanel();
+  await app.page.getByRole('tab', { name: 'Nearest' }).dispatchEvent('click');
+  await app.page.getByTestId('listed-hotspot').first().dispatchEvent('click');
+  await expect.poll(app.map.zoom).toBeCloseTo(12);
+});
+
 test('the chart is a scrubber: by drag, by keyboard and by play', async () => {
   const app = await newDevice(server.url);
   const value = () => app.slider.getAttribute('aria-valuetext');

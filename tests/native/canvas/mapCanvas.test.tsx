@@ -168,6 +168,14 @@ test('when a panel opens, the north is fitted again, unless the user has moved o
   expect(movePanel(500)).toMatchObject({ center: [expect.closeTo(99), expect.closeTo(17.902)], zoom: 10 });
 });
 
+test('a flight that cuts another move short is not undone by where that one stopped', async () => {
+  const { ref } = showMap();
+  await layOutMap();
+  act(() => ref.current.flyTo(HOT));
+  await mapEvent('onRegionDidChange', { center: [99.6, 15], zoom: 4.5, userInteraction: false });
+  expect(cameraStops.mock.calls.map(([, { zoom }]) => zoom)).toEqual([12]);
+});
+
 test('a drag past the edge of the overview springs back, and a close view says that it is an overview', async () => {
   showMap();
   await layOutMap();

@@ -33,6 +33,11 @@ function fitting(bounds: Bbox): Aim {
   return (_from, frame) => viewOfBounds(bounds, frame);
 }
 
+/** A move that a newer one cuts short also reports where it stopped. */
+function isStillHeading({ view, destination }: CameraState, settled: MapView): boolean {
+  return destination !== null && view === destination && !looksTheSame(settled, destination);
+}
+
 export function useCamera(
   ref: Ref<MapCamera> | undefined,
   frame: MapFrame | null,
@@ -70,7 +75,7 @@ export function useCamera(
   function onSettle(settled: MapView, byUser: boolean): void {
     setState((now) => ({
       ...now,
-      view: settled,
+      view: !byUser && isStillHeading(now, settled) ? now.view : settled,
       subject: byUser && frame ? (_from, within) => viewReframed(settled, frame, within) : now.subject,
     }));
   }
