@@ -21,7 +21,11 @@ async function openMap() {
     async detailOf(name: string) {
       const fire = FIRES[name];
       await app.map.tap(fire);
-      await app.sheet.getByText(`${fire.lat.toFixed(5)}, ${fire.lon.toFixed(5)}`).waitFor();
+      const place = app.sheet.getByText(`${fire.lat.toFixed(5)}, ${fire.lon.toFixed(5)}`);
+      await app.button(/^Copy coordinates/).waitFor();
+      // A dot that lies under a more severe one is a step away.
+      if ((await place.count()) === 0) await app.button('Next hotspot here').click();
+      await place.waitFor();
       const text = await app.sheet.innerText();
       await app.button('Close').click();
       return text;
