@@ -4,7 +4,7 @@ import type { ServerEvent } from '../contract/chatEvents';
 import { createCache } from './cache';
 import { createContext } from './context';
 import { createConversations } from './conversations';
-import { restoreDrafts, setDraft } from './drafts';
+import { createDrafts, restoreDrafts } from './drafts';
 import { watchIncoming } from './incoming';
 import { createLink } from './link';
 import { createLists } from './lists';
@@ -82,7 +82,7 @@ export function createChatEngine(ports: ChatPorts): ChatEngine {
       outbox.endPause();
     },
     loadOlder: conversations.loadOlder,
-    setDraft: (threadId, text) => setDraft(context, cache, threadId, text),
+    ...createDrafts(context, cache, outbox.send),
     send: outbox.send,
     retry: outbox.retry,
     discard: outbox.discard,

@@ -92,6 +92,8 @@ export interface ChatEngine {
 
   /** Resolves with null once the message is saved and queued. On a problem nothing is queued. */
   send(threadId: string, message: NewMessage): Promise<SendProblem | null>;
+  /** The same for the draft, which a problem leaves in place. */
+  sendDraft(threadId: string): Promise<SendProblem | null>;
   retry(clientId: string): void;
   /** Resolves with false if the record could not be removed, and the message then stays. */
   discard(clientId: string): Promise<boolean>;

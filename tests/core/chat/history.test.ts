@@ -79,6 +79,23 @@ describe('a member’s thread', () => {
     expect(totalUnread('member', restarted.getState().threads)).toBe(40);
   });
 
+  test('holds what was typed at every write between draft and outbox, and sends it once for two taps', async () => {
+    const { member, threadId, startDevice } = await createWorld();
+    const phone = await startDevice(member);
+    const { records, storage } = phone.disk;
+    phone.setDraft(threadId, 'Need water');
+    await phone.goOffline();
+    const afterEachRemoval: string[] = [];
+    storage.remove = async (key) => {
+      records.delete(key);
+      afterEachRemoval.push([...records.values()].join());
+    };
+    await Promise.all([phone.sendDraft(threadId), phone.sendDraft(threadId)]);
+    await phone.stop();
+    expect(afterEachRemoval).toEqual([expect.stringContaining('Need water')]);
+    expect([phone.unsent(), phone.getState().drafts]).toEqual([['Need water: sending'], { [threadId]: '' }]);
+  });
+
   test('replaces a saved message that was blanked while the app was closed', async () => {
     const { member, operator, threadId, startDevice, post, stored } = await createWorld();
     const phone = await startDevice(member);

@@ -13,28 +13,16 @@ import { MessageBox } from './MessageBox';
 import { QuickReplies } from './QuickReplies';
 import { TroubleBanner } from './TroubleBanner';
 import { useIsComputer } from './useIsComputer';
-import { useSend, type Trouble } from './useSend';
+import { toTrouble, type Trouble } from './useSend';
 
 export function Composer({ threadId, recipient }: { threadId: string; recipient: string }): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const { engine } = useUserChat();
-  const send = useSend();
   const draft = useChatState(({ drafts }) => drafts[threadId] ?? '');
   const [trouble, setTrouble] = useState<Trouble | null>(null);
   const picked = usePickedPhotos(setTrouble);
   const onComputer = useIsComputer();
-
-  async function sendDraft(): Promise<void> {
-    const currentDraft = (): string => engine.getState().drafts[threadId] ?? '';
-    const text = currentDraft();
-    if (text === '') return;
-    // Emptied at once, so that a second tap finds nothing and the next words start a new message.
-    engine.setDraft(threadId, '');
-    const problem = await send(threadId, { text });
-    if (problem) engine.setDraft(threadId, text + currentDraft());
-    setTrouble(problem);
-  }
 
   return (
     <>
@@ -45,7 +33,7 @@ export function Composer({ threadId, recipient }: { threadId: string; recipient:
         sendLabel={t('chat.send')}
         value={draft}
         onChange={(text) => engine.setDraft(threadId, text)}
-        onSend={sendDraft}
+        onSend={async () => setTrouble(toTrouble(await engine.sendDraft(threadId), t))}
       >
         {!onComputer && draft === '' && (
           <IconButton glyph={CameraIcon} label={t('chat.takePhoto')} onPress={() => picked.pick('camera')} />
