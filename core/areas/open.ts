@@ -1,4 +1,4 @@
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { BUNDLE_FORMAT, GRID, unpackPoints, type AreaBundle, type BundledArea } from './bundle';
 import { createLookup } from './lookup';
 import { AREA_LEVELS, arcsIn, type Area, type Areas, type Shape } from './model';

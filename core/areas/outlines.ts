@@ -1,5 +1,5 @@
 // Boundaries and names as GeoJSON text, ready to hand to a map source.
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { GRID } from './bundle';
 import { arcsIn, type Area, type AreaLevel, type Areas } from './model';
 

@@ -1,5 +1,5 @@
 import { metresPerDegree } from '../coordinates/geometry';
-import type { Work } from '../work/slices';
+import type { Work } from '../slices';
 import { GRID } from './bundle';
 import { arcsIn, type Area, type Areas } from './model';
 

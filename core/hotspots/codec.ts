@@ -5,7 +5,7 @@
 //   A pass is its satellite, minute and number of rows, then each other column in the form that suits it.
 import adler32 from 'adler-32';
 import type { Freshness } from '../contract/hotspots';
-import { inChunks, runNow, type Work } from '../work/slices';
+import { inChunks, runNow, type Work } from '../slices';
 import { cheapestOrder, createBitReader, createBitWriter, type BitReader, type BitWriter } from './bits';
 import { readFreshness, writeFreshness } from './codecFreshness';
 import { blankColumns, type Field, type HotspotColumns, type Rows } from './columns';

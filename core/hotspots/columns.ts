@@ -2,7 +2,7 @@
 // Values are whole numbers at the precision FIRMS publishes, so nothing is rounded on the way.
 import type { LatLon } from '../coordinates/geometry';
 import { MINUTE } from '../time/units';
-import { inChunks, runNow, type Work } from '../work/slices';
+import { inChunks, runNow, type Work } from '../slices';
 import { CONFIDENCES, SATELLITES, SEVERITIES, type Detection, type Hotspot } from './model';
 
 /** Units of a column in one degree, and in one kelvin, megawatt or kilometre. */

@@ -1,6 +1,6 @@
 // What the map draws: a few MultiPoint features, one for each look a dot can have in each round. They are
 // handed over once; showing a round or hiding a severity is a layer filter, and taps are answered from the columns.
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { PER_READING, type HotspotColumns, type Rows } from './columns';
 import { SEVERITIES, type DayNight, type Severity } from './model';
 import { inPasses } from './passes';

@@ -3,7 +3,7 @@ import { AREA_LEVELS, type Area } from '../areas/model';
 import type { Freshness } from '../contract/hotspots';
 import { toUtm } from '../coordinates/utm';
 import { BANGKOK_OFFSET } from '../time/units';
-import type { Work } from '../work/slices';
+import type { Work } from '../slices';
 import { hotspotAt, type HotspotColumns, type Rows } from './columns';
 import { subdistrictAt, type Places } from './places';
 import { roundKind, roundOf } from './rounds';

@@ -2,7 +2,7 @@
 import type { Area } from '../areas/model';
 import { nearBoundary } from '../areas/reach';
 import { NORTH_BBOX, padBbox, type Bbox } from '../coordinates/geometry';
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { PER_DEGREE, type HotspotColumns, type Rows } from './columns';
 import type { Places } from './places';
 import { selectRows, type Selection } from './select';

@@ -1,4 +1,4 @@
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { blankColumns, compareRows, FIELDS, NO_HOTSPOTS, takeRows, type HotspotColumns } from './columns';
 
 function* joinEnds(parts: readonly HotspotColumns[]): Work<HotspotColumns> {

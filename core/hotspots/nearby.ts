@@ -1,6 +1,6 @@
 // Rows by their distance from a place: the nearest list, the dots under a fingertip, and repeat sightings.
 import { distanceM, padBbox, type LatLon } from '../coordinates/geometry';
-import { inChunks, runNow, type Work } from '../work/slices';
+import { inChunks, runNow, type Work } from '../slices';
 import { allRows, pointAt, type HotspotColumns, type Rows } from './columns';
 import { SATELLITES, SEVERITIES, type Satellite } from './model';
 import { passesOf } from './passes';

@@ -1,6 +1,6 @@
 // Columns are ordered by satellite and minute, so the rows of one pass lie together and are found by halving.
 import { MINUTE } from '../time/units';
-import type { Work } from '../work/slices';
+import type { Work } from '../slices';
 import type { HotspotColumns, Rows } from './columns';
 import { roundOf, type Round } from './rounds';
 

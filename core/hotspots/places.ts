@@ -1,5 +1,5 @@
 import type { Area, Areas } from '../areas/model';
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { PER_DEGREE, type HotspotColumns } from './columns';
 
 export interface Places {

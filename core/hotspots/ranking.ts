@@ -1,6 +1,6 @@
 // The worst areas, and how each has changed since the same round a day before.
 import { AREA_LEVELS, type Area, type AreaLevel } from '../areas/model';
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import type { HotspotColumns, Rows } from './columns';
 import type { RoundCoverage } from './freshness';
 import { passesOf } from './passes';

@@ -2,7 +2,7 @@
 import type { Area } from '../areas/model';
 import type { Bbox } from '../coordinates/geometry';
 import { MINUTE } from '../time/units';
-import { inChunks, type Work } from '../work/slices';
+import { inChunks, type Work } from '../slices';
 import { PER_DEGREE, STRIP_BITS, type HotspotColumns, type Rows } from './columns';
 import type { FilterState } from './filter';
 import { SEVERITIES, type Severity } from './model';

@@ -1,6 +1,6 @@
 // Every count on the screen and in a summary comes from this one pass over the rows, so they all agree.
 import { OUTSIDE } from '../areas/model';
-import type { Work } from '../work/slices';
+import type { Work } from '../slices';
 import type { HotspotColumns, Rows } from './columns';
 import { SATELLITES, SEVERITIES, type Satellite, type Severity } from './model';
 import { inPasses } from './passes';

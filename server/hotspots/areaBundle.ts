@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Areas } from '@faodoi/core/areas/model';
 import { openAreas } from '@faodoi/core/areas/open';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Refusal } from '../http/Refusal';

@@ -5,7 +5,7 @@ import type { Rows } from '@faodoi/core/hotspots/columns';
 import { CSV, GEOJSON } from '@faodoi/core/hotspots/export';
 import { rowsInBox } from '@faodoi/core/hotspots/select';
 import { SECOND, type Clock } from '@faodoi/core/time/units';
-import type { Work } from '@faodoi/core/work/slices';
+import type { Work } from '@faodoi/core/slices';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';

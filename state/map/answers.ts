@@ -7,7 +7,7 @@ import { decodeHotspots, type DecodedHotspots } from '@faodoi/core/hotspots/code
 import type { FilterState } from '@faodoi/core/hotspots/filter';
 import type { HeldAnswer } from '@faodoi/core/hotspots/freshness';
 import { SATELLITES, type Satellite } from '@faodoi/core/hotspots/model';
-import { runSliced } from '@faodoi/core/work/slices';
+import { runSliced } from '@faodoi/core/slices';
 import type { ServerClock } from '../serverClock';
 
 /** The part of the filter that decides which hotspots are shown. */

@@ -3,7 +3,7 @@ import { ApiError } from '@faodoi/core/api/ApiError';
 import type { Areas } from '@faodoi/core/areas/model';
 import { openAreas } from '@faodoi/core/areas/open';
 import type { Status } from '@faodoi/core/contract/status';
-import { runSliced } from '@faodoi/core/work/slices';
+import { runSliced } from '@faodoi/core/slices';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { embeddedAreasHash, readEmbeddedAreas } from '../../device/embeddedAreas';

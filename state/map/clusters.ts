@@ -3,7 +3,7 @@
 import { pointAt, type HotspotColumns, type Rows } from '@faodoi/core/hotspots/columns';
 import { rowsNear, SEEN_WITHIN_M } from '@faodoi/core/hotspots/nearby';
 import { MINUTE } from '@faodoi/core/time/units';
-import type { Work } from '@faodoi/core/work/slices';
+import type { Work } from '@faodoi/core/slices';
 
 export interface Cluster {
   row: number;

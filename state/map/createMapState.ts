@@ -3,7 +3,7 @@ import { NORTH_BBOX, type Bbox, type LatLon } from '@faodoi/core/coordinates/geo
 import { filterSchema, type FilterState } from '@faodoi/core/hotspots/filter';
 import type { SharedView } from '@faodoi/core/hotspots/link';
 import { requestBbox } from '@faodoi/core/hotspots/margin';
-import { runSliced } from '@faodoi/core/work/slices';
+import { runSliced } from '@faodoi/core/slices';
 import { keepFile, readKeptBytes } from '../../device/files';
 import type { BaseServices } from '../baseServices';
 import { stopAll, type Startable } from '../lifecycle';

@@ -1,7 +1,7 @@
 import { exportChunks, exportTo, type ExportFormat } from '@faodoi/core/hotspots/export';
 import { applyLens } from '@faodoi/core/hotspots/select';
 import { bangkokClock } from '@faodoi/core/time/format';
-import { runSliced } from '@faodoi/core/work/slices';
+import { runSliced } from '@faodoi/core/slices';
 import { shareFile } from '../../device/share';
 import type { Reading } from './reading';
 

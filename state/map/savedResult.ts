@@ -3,7 +3,7 @@
 import { decodeHotspots } from '@faodoi/core/hotspots/codec';
 import { filterSchema } from '@faodoi/core/hotspots/filter';
 import { SATELLITES } from '@faodoi/core/hotspots/model';
-import type { Work } from '@faodoi/core/work/slices';
+import type { Work } from '@faodoi/core/slices';
 import { z } from 'zod';
 import type { Answer, Result } from './answers';
 

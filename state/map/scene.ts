@@ -8,7 +8,7 @@ import { mergeHotspots } from '@faodoi/core/hotspots/merge';
 import { placeRows, type Places } from '@faodoi/core/hotspots/places';
 import { selectRows } from '@faodoi/core/hotspots/select';
 import { tallyRows, type Tally } from '@faodoi/core/hotspots/tally';
-import { runSliced, type Work } from '@faodoi/core/work/slices';
+import { runSliced, type Work } from '@faodoi/core/slices';
 import { createStore, type StoreApi } from 'zustand';
 import { satellitesOf, type Result } from './answers';
 

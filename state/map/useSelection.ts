@@ -5,7 +5,7 @@ import { rowOfId } from '@faodoi/core/hotspots/link';
 import type { Hotspot } from '@faodoi/core/hotspots/model';
 import { rowsUnderFinger, seenNearby, type Sightings } from '@faodoi/core/hotspots/nearby';
 import { applyLens, rowsInBox, type Lens } from '@faodoi/core/hotspots/select';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../services';

@@ -1,4 +1,4 @@
-import { runSliced, type Work } from '@faodoi/core/work/slices';
+import { runSliced, type Work } from '@faodoi/core/slices';
 import { useEffect, useState } from 'react';
 
 /** Runs long work between frames, and again whenever `work` changes. Meanwhile it gives the previous value. */

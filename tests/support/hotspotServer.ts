@@ -7,7 +7,7 @@ import { decodeHotspots } from '@faodoi/core/hotspots/codec';
 import { allRows, hotspotAt } from '@faodoi/core/hotspots/columns';
 import type { Satellite } from '@faodoi/core/hotspots/model';
 import { HOUR, MINUTE } from '@faodoi/core/time/units';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import type { FastifyInstance } from 'fastify';
 import { areaBundle } from '../../dev/areas';
 import type { ServedDetection } from '../../dev/firms/areaCsv';

@@ -2,7 +2,7 @@ import { AREA_LEVELS, type Areas } from '@faodoi/core/areas/model';
 import { formatAreaPath, formatPlace } from '@faodoi/core/areas/names';
 import { chosenAreaJson, labelsJson, outlinesJson } from '@faodoi/core/areas/outlines';
 import { searchAreas } from '@faodoi/core/areas/search';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';

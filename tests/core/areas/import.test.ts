@@ -1,5 +1,5 @@
 import { openAreas } from '@faodoi/core/areas/open';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { strToU8, zipSync } from 'fflate';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';

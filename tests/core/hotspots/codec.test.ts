@@ -3,7 +3,7 @@ import { decodeHotspots, encodeHotspots } from '@faodoi/core/hotspots/codec';
 import { allRows, buildColumns, hotspotAt } from '@faodoi/core/hotspots/columns';
 import { mergeHotspots } from '@faodoi/core/hotspots/merge';
 import { SATELLITES, type Detection } from '@faodoi/core/hotspots/model';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {

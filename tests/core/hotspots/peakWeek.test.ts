@@ -9,7 +9,7 @@ import { rankAreas } from '@faodoi/core/hotspots/ranking';
 import { roundOf } from '@faodoi/core/hotspots/rounds';
 import { summaryText } from '@faodoi/core/hotspots/shareText';
 import { countOf } from '@faodoi/core/hotspots/tally';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { parse } from 'csv-parse/sync';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';

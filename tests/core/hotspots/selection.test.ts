@@ -6,7 +6,7 @@ import { requestBbox, rowsJustOutside } from '@faodoi/core/hotspots/margin';
 import { nearestFirst, newestFirst, rowsNear, seenNearby } from '@faodoi/core/hotspots/nearby';
 import { roundOf } from '@faodoi/core/hotspots/rounds';
 import { applyLens, rowsInBox, selectRows } from '@faodoi/core/hotspots/select';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { areasOf, SMALL_NORTH } from '../support/boundaries';

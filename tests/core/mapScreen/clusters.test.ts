@@ -1,7 +1,7 @@
 import { distanceM } from '@faodoi/core/coordinates/geometry';
 import { allRows, buildColumns, hotspotAt } from '@faodoi/core/hotspots/columns';
 import { nearestFirst } from '@faodoi/core/hotspots/nearby';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { expect, test } from 'vitest';
 import { madeUpDetections } from '../../../dev/firms/madeUp';
 import { clusterRows } from '../../../state/map/clusters';

@@ -1,5 +1,5 @@
 import { HOUR } from '@faodoi/core/time/units';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { expect, test } from 'vitest';
 import { packResult, unpackResult } from '../../../state/map/savedResult';
 import { areas, createWorld, FIRES, IN_HOT, NOW } from './world';

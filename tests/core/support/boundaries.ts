@@ -8,7 +8,7 @@
 //       98.5       98.6       98.7       98.8     Bo Luang has a hole, which Na Kho Ruea fills.
 import { openAreas } from '@faodoi/core/areas/open';
 import { bboxContains, type LatLon } from '@faodoi/core/coordinates/geometry';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';

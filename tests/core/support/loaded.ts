@@ -9,7 +9,7 @@ import { levelBelow, rankAreas } from '@faodoi/core/hotspots/ranking';
 import { selectRows, type Lens } from '@faodoi/core/hotspots/select';
 import { tallyRows } from '@faodoi/core/hotspots/tally';
 import { windowStart } from '@faodoi/core/hotspots/window';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { aFreshness } from './detections';
 
 export function load(detections: Detection[], areas: Areas) {

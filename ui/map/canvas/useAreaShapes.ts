@@ -1,7 +1,7 @@
 // The boundaries as the map takes them. The large texts are made once, between frames.
 import type { Area, Areas } from '@faodoi/core/areas/model';
 import { chosenAreaJson, labelsJson, outlinesJson } from '@faodoi/core/areas/outlines';
-import { runSliced, type Work } from '@faodoi/core/work/slices';
+import { runSliced, type Work } from '@faodoi/core/slices';
 import { useEffect, useMemo, useState } from 'react';
 import type { AreaShapes } from './style/areas';
 

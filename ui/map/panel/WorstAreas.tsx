@@ -2,7 +2,7 @@
 import { AREA_LEVELS, type AreaLevel } from '@faodoi/core/areas/model';
 import { levelBelow, rankAreas } from '@faodoi/core/hotspots/ranking';
 import { summaryText } from '@faodoi/core/hotspots/shareText';
-import { runNow } from '@faodoi/core/work/slices';
+import { runNow } from '@faodoi/core/slices';
 import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useCallback, useState, type ReactNode } from 'react';

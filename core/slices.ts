@@ -1,6 +1,6 @@
 // Long work on one thread. It is written as a generator that yields wherever it may be paused, so the
 // same code runs straight through on the server, and in short slices between frames on a phone.
-import type { Clock } from '../time/units';
+import type { Clock } from './time/units';
 
 export type Work<Result> = Generator<void, Result, void>;
 

@@ -1,4 +1,4 @@
-import { inChunks, runNow, runSliced } from '@faodoi/core/work/slices';
+import { inChunks, runNow, runSliced } from '@faodoi/core/slices';
 import { expect, test } from 'vitest';
 
 /** Work whose every step takes 5 ms on its own clock. */
