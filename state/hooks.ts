@@ -31,9 +31,9 @@ export function useNow(): number {
     (onTick: () => void) => {
       const timer = setInterval(onTick, CLOCK_TICK_MS);
       // Timers sleep in the background, and an age must be right the moment the app returns.
-      return stopAll([() => clearInterval(timer), presence.subscribe(onTick)]);
+      return stopAll([() => clearInterval(timer), presence.subscribe(onTick), clock.onSync(onTick)]);
     },
-    [presence],
+    [clock, presence],
   );
   return useSyncExternalStore(subscribe, () => Math.ceil(clock.now() / CLOCK_TICK_MS) * CLOCK_TICK_MS);
 }
