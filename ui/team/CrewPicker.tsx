@@ -73,7 +73,7 @@ export function CrewPicker({ text, place, onClose }: CrewPickerProps): ReactNode
         />
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text weight="strong" color="heading" numberOfLines={1} style={styles.fill}>
+            <Text weight="strong" color="heading" numberOfLines={2} style={styles.fill}>
               {crew.fullName}
             </Text>
             <Text variant="label">

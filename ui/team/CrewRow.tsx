@@ -63,7 +63,7 @@ export const CrewRow = memo(function CrewRow({
     <View testID="crew" style={[styles.row, first && styles.first, last && styles.last, open && styles.open]}>
       <Touchable aria-current={open} onPress={() => onOpen(threadId)} style={styles.words}>
         <View style={styles.line}>
-          <Text weight="strong" color="heading" numberOfLines={1} style={styles.fill}>
+          <Text weight="strong" color="heading" numberOfLines={2} style={styles.fill}>
             {crew.fullName}
           </Text>
           {lastMessage && (

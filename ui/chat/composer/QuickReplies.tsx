@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
   folded: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: space.md },
   fade: { alignSelf: 'stretch', width: space.gutter, marginLeft: -space.gutter, pointerEvents: 'none' },
   answer: { alignSelf: 'flex-end', marginHorizontal: space.md, marginTop: space.xs },
-  tray: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', borderTopWidth: size.hairline },
+  tray: { flexGrow: 0, maxHeight: '65%', borderTopWidth: size.hairline },
   pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs },
   wrapped: { flexWrap: 'wrap', paddingTop: space.md },
   cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },

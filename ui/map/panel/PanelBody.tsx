@@ -61,7 +61,7 @@ export function PanelBody({ reading, tab, onTab }: PanelBodyProps): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  tabs: { flexDirection: 'row', paddingHorizontal: space.gutter },
+  tabs: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
