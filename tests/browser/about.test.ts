@@ -34,8 +34,7 @@ test('a chosen language and theme outrank the device’s, and survive a restart'
   await page.getByRole('radio', { name: 'ไทย' }).click();
   await page.reload();
   await sees(/^รุ่น \d+\.\d+\.\d+$/);
-  expect(await page.locator('html').evaluate(({ lang, style }) => [lang, style.colorScheme])).toEqual([
-    'th',
-    'dark',
-  ]);
+  await expect
+    .poll(() => page.locator('html').evaluate(({ lang, style }) => [lang, style.colorScheme]))
+    .toEqual(['th', 'dark']);
 });

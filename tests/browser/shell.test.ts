@@ -20,6 +20,6 @@ test.each([
   const { page, crashes } = await openDevice(browser, url, { locale });
   await page.goto('/no/such/page');
   await page.getByRole('heading', { name: title }).waitFor();
-  expect(await page.getAttribute('html', 'lang')).toBe(locale.slice(0, 2));
+  await expect.poll(() => page.getAttribute('html', 'lang')).toBe(locale.slice(0, 2));
   expect(crashes).toEqual([]);
 });

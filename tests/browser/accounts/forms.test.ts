@@ -94,7 +94,7 @@ test('a profile edit survives a failed save and a slip of the back button, and u
     unit: 'Changed elsewhere',
   });
   await expect.poll(() => field(page, 'Phone').inputValue()).toBe('053 123 456');
-  expect(await button(page, 'Save changes').isDisabled()).toBe(true);
+  await expect.poll(() => button(page, 'Save changes').isDisabled()).toBe(true);
 
   await field(page, 'Full name').fill('Never mind');
   await confirm(page, 'Back', 'Discard');

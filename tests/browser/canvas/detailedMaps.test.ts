@@ -58,13 +58,13 @@ test.each([
     await expect.poll(map.labels).toContain(village);
     expect(await page.getByText(note).count()).toBe(0);
     await map.jumpTo(LAKE, 15);
-    expect(await map.pixel(LAKE)).toBe(mapColors.street.light.water);
+    await expect.poll(() => map.pixel(LAKE)).toBe(mapColors.street.light.water);
     await map.jumpTo(FIRE, 15);
     await expect.poll(() => map.pixel(FIRE)).toBe(RED);
 
     await map.jumpTo({ lat: 18.29, lon: 99.49 }, 12.2);
     await page.getByText(note).waitFor();
-    expect(await map.labels()).toContainEqual(expect.stringMatching(/^(Lampang|ลำปาง)$/));
+    await expect.poll(() => map.labels()).toContainEqual(expect.stringMatching(/^(Lampang|ลำปาง)$/));
   },
 );
 
@@ -78,7 +78,7 @@ test("imagery from the agency's server is drawn and credited, and the overview s
 
   await map.jumpTo(FIRE, 16);
   await expect.poll(() => map.pixel(FIRE)).toBe(RED);
-  expect(await map.pixel(FIRE, { dx: -60 })).toBe(PURPLE);
+  await expect.poll(() => map.pixel(FIRE, { dx: -60 })).toBe(PURPLE);
 
   const forest = { lat: 19.2, lon: 101.1 };
   await map.jumpTo(forest, 16);

@@ -25,7 +25,7 @@ test('High covers a larger Low, night is outlined dark, and a tap opens the top 
   await page.goto('/');
   await expect.poll(map.dots).toHaveLength(4);
   await map.jumpTo(FIRE, 13.5);
-  expect(await map.pixel(FIRE)).toBe(RED);
+  await expect.poll(() => map.pixel(FIRE)).toBe(RED);
   const edge = [];
   for (const dx of [7, 8]) edge.push(brightness(await map.pixel(BY_NIGHT, { dx })));
   expect(Math.min(...edge)).toBeLessThan(250);
@@ -95,7 +95,7 @@ test('a wide window shows the whole north, and neither keys nor a drag leave the
 
   await map.jumpTo({ lat: 24, lon: 103.3 }, 10);
   await page.getByRole('region', { name: /^Street map/ }).press('+');
-  expect(await map.zoom()).toBe(11);
+  await expect.poll(() => map.zoom()).toBe(11);
   await page.mouse.move(1700, 200);
   await page.mouse.down();
   await page.mouse.move(500, 780, { steps: 3 });

@@ -75,7 +75,7 @@ test.concurrent(
     await phone.marked('Leaving the station', 'Sent');
     await phone.message('Smoke ahead').waitFor();
     expect(await phone.photoWidth('From the road')).toBe(800);
-    expect(await phone.box.inputValue()).toBe('Half a thou');
+    await expect.poll(() => phone.box.inputValue()).toBe('Half a thou');
     await tab.write('From the other tab');
     expect(await crew.texts()).toEqual(['Leaving the station']);
 

@@ -58,7 +58,7 @@ test('the desk holds list, thread and map together, and sends a hotspot to the n
 
   await desk.button(/^Far crew/).click();
   await desk.message('Need water').waitFor();
-  expect(await desk.box.inputValue()).toBe('For the far crew only');
+  await expect.poll(() => desk.box.inputValue()).toBe('For the far crew only');
   expect(await canvas.isVisible()).toBe(true);
 });
 
@@ -137,7 +137,7 @@ test('a hidden tab notifies, and marks nothing read until it is looked at', asyn
   await setVisibility('hidden');
   await operator.send(crew.threadId, { text: 'Return to base' });
   await expect.poll(shown).toEqual([['Central control', 'Return to base']]);
-  expect(await phone.page.title()).toBe('(1) Faodoi');
+  await expect.poll(() => phone.page.title()).toBe('(1) Faodoi');
   expect(await crew.threads()).toMatchObject([{ unreadForMember: 1 }]);
 
   await setVisibility('visible');

@@ -68,7 +68,7 @@ test('logging out warns of an unsent message, and the next user finds nothing in
   const tab = chatOn(await phone.context.newPage());
   await tab.page.goto('/profile');
   await tab.button('Log out').click();
-  expect(await tab.page.getByRole('dialog').innerText()).toContain('1 message has not been sent');
+  await expect.poll(() => tab.page.getByRole('dialog').innerText()).toContain('1 message has not been sent');
   await confirm(tab.page, 'Log out');
   await phone.button('Log in').waitFor();
   await expect.poll(() => storedOn(phone.page)).not.toMatch(new RegExp(`Private|${crew.user.userId}`));

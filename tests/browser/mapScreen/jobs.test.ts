@@ -36,7 +36,7 @@ test('a crew leader finds the nearest fire in two taps, and passes on its place'
     'In 1 round, by NOAA-20, NOAA-21',
   ];
   for (const fact of facts) expect(await app.sheet.innerText()).toContain(fact);
-  expect(await app.map.marks('selected')).toHaveLength(1);
+  await expect.poll(() => app.map.marks('selected')).toHaveLength(1);
   expect((await app.map.project(FIRES.hangDong)).y).toBeLessThan((await app.sheet.boundingBox())!.y);
   expect(await app.copiedBy(/^Copy coordinates/)).toBe('18.19393, 98.58770');
   expect(await app.copiedBy(/^Copy UTM/)).toBe('47Q 456400 E 2011690 N (WGS84)');
@@ -82,7 +82,7 @@ test('a resident learns in two taps how near the fire is, how old that news is, 
   await app.button('พบไฟป่า โทร 1362').waitFor();
   await app.button('ตำแหน่งของฉัน').click();
   await expect.poll(app.map.zoom).toBeGreaterThan(10);
-  expect(await app.map.marks('position')).toHaveLength(1);
+  await expect.poll(() => app.map.marks('position')).toHaveLength(1);
 });
 
 test('the Nearest list warns of fire just outside the chosen area', async () => {
@@ -119,7 +119,7 @@ test('a shared view opens with the same area, round and severities', async () =>
   const reader = await newDevice(server.url);
   await reader.page.goto(shared.split('\n').at(-1)!);
   await reader.draws(['hangDongAgain']);
-  expect(await reader.count()).toBe('1 of 2 shown');
+  await expect.poll(() => reader.count()).toBe('1 of 2 shown');
   await reader.button('High hidden. Clear').click();
   await reader.button('Morning round, 10 Mar. Clear').click();
   await expect.poll(reader.count).toBe('5 hotspots');
@@ -130,6 +130,6 @@ test('an old link still shows the place, and hides nothing behind a round or an 
   await app.page.goto('/?hotspot=NOAA20_2027-02-01_1840_18.19_98.58&area=TH9999&round=41000&days=1');
   await app.sees('This detection has been revised, or is older than the period shown');
   await app.sees('Hang Dong, Hot, Chiang Mai');
-  expect(await app.map.marks('place')).toHaveLength(1);
+  await expect.poll(() => app.map.marks('place')).toHaveLength(1);
   await app.draws(['hangDong', 'hangDongAgain']);
 });

@@ -86,7 +86,7 @@ test('when signal returns it refreshes, keeping the camera and the selection', a
   await app.draws(['hangDong', 'hangDongAgain']);
   await expect.poll(() => app.sheet.innerText()).toMatch(/6 h ago.*18\.19580, 98\.58980.*Seen 2 times/s);
   expect(await app.map.bounds()).toEqual(view);
-  expect(await app.page.getByRole('alert').count()).toBe(0);
+  await expect.poll(() => app.page.getByRole('alert').count()).toBe(0);
 });
 
 test('restarted with no way to the server, it draws the last hotspots over outlines and names', async () => {
