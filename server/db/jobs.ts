@@ -1,5 +1,5 @@
 // Recurring work, queued in PostgreSQL so that one process runs it however many there are.
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Pool, QueryResult } from 'pg';
@@ -27,10 +27,11 @@ export interface Jobs {
 
 export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger): Promise<Jobs> {
   const stopping = new AbortController();
+  const underWay = new Set<Promise<QueryResult>>();
 
   // pg-boss does not await the query that completes a job, so a failure there would end the process and
   // leave the job marked as running. Its queries therefore wait out an outage.
-  async function executeSql(text: string, values: unknown[]): Promise<QueryResult> {
+  async function queryPatiently(text: string, values: unknown[]): Promise<QueryResult> {
     for (;;) {
       try {
         return await pool.query(text, values);
@@ -40,6 +41,12 @@ export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger)
         await sleep(RETRY_MS, undefined, { signal: AbortSignal.any([stopping.signal]) }).catch(() => {});
       }
     }
+  }
+
+  function executeSql(text: string, values: unknown[]): Promise<QueryResult> {
+    const query = queryPatiently(text, values).finally(() => underWay.delete(query));
+    underWay.add(query);
+    return query;
   }
 
   const boss = new PgBoss({ db: { executeSql } });
@@ -68,6 +75,7 @@ export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger)
       for (const { name, run } of jobs) {
         await boss.send(name, {});
         await boss.work(name, async () => {
+          if (stopping.signal.aborted) return;
           await run(stopping.signal).catch((err: unknown) => log.error({ err, job: name }, 'a job failed'));
         });
       }
@@ -75,6 +83,11 @@ export async function openJobs(db: Database, pool: Pool, log: FastifyBaseLogger)
     async stop() {
       stopping.abort();
       await boss.stop({ close: false, timeout: 10_000 });
+      // pg-boss stops with a fetch still under way, and then needs the pool to complete what that brings.
+      while (underWay.size > 0) {
+        await Promise.allSettled(underWay);
+        await nextTurn();
+      }
     },
   };
 }
